@@ -60,13 +60,13 @@ authorities:
       Section 71. A court may set aside a default judgment (a) for excusable neglect, on a
       motion filed within 60 days after the judgment is entered, or (b) at any time, if the
       judgment is void for improper service. The 60 days cannot be extended.
-  - title: Beacon Leasing v. Northgate Dental (Tamarack Supreme Court 2014) (fictional)
+  - title: Beacon Leasing v. Northgate Dental (fictional Tamarack Supreme Court 2014)
     text: >-
       A managing agent under section 8 is an employee with supervisory duties and discretion to
       act for the business, whatever her title. Delivery to a clinic administrator who directed
       staff and signed leases was valid, although delivery to a receptionist would not have
       been. Service is complete on delivery, even if the papers never reach an officer.
-  - title: Redfern Tool v. Alpine Cabinets (Tamarack Supreme Court 2019) (fictional)
+  - title: Redfern Tool v. Alpine Cabinets (fictional Tamarack Supreme Court 2019)
     text: >-
       Relief for excusable neglect requires (1) a good reason for the default, (2) prompt action
       after discovering it, (3) a meritorious defense supported by sworn facts and (4) no unfair

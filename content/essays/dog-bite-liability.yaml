@@ -55,14 +55,14 @@ authorities:
 
 
       (c) An action under this section must be filed within two years after the bite.
-  - title: Meter Reader v. Orchard Farms (Tamarack Supreme Court 2016) (fictional)
+  - title: Meter Reader v. Orchard Farms (fictional Tamarack Supreme Court 2016)
     text: >-
       A meter reader passed a "Beware of Dog" sign on the way to a meter that the farm had asked
       to have read. He was bitten on the path. We hold that he was lawfully on the property
       under section 14-210. A warning sign tells a visitor to take care; it does not withdraw an
       invitation. An invitation extends only to the places reasonably needed for its purpose,
       however. Had he wandered into the barn, the result would be different.
-  - title: Guest v. Lakeview Lodge (Tamarack Supreme Court 2020) (fictional)
+  - title: Guest v. Lakeview Lodge (fictional Tamarack Supreme Court 2020)
     text: >-
       A guest accidentally rolled a suitcase over the paw of the lodge's terrier, which nipped
       her ankle once and retreated. We affirm judgment for the lodge. An unintentional act can
@@ -70,7 +70,7 @@ authorities:
       immediate and proportionate. A sustained attack that is out of proportion to the act is
       unprovoked in its entirety, including the first bite. Acts of self-defense after an attack
       has begun are not provocation.
-  - title: Rider v. Saddleback Stables (Tamarack Court of Appeals 2022) (fictional)
+  - title: Rider v. Saddleback Stables (fictional Tamarack Court of Appeals 2022)
     text: >-
       A rider was bitten by a stable's horse. Because no statute covers horses, the common law
       governs, and the rider had to prove that the stable knew of the animal's dangerous

@@ -51,8 +51,7 @@ authorities:
 
       (b) Successive periods of use may be added together if the benefited land passed directly
       from one user to the next by deed, will or inheritance.
-  - title: >-
-      Clearwater Camp v. Timberline Holdings (Tamarack Supreme Court 2012) (fictional)
+  - title: Clearwater Camp v. Timberline Holdings (fictional Tamarack Supreme Court 2012)
     text: >-
       A summer camp used a neighbor's trail each June through August for 20 years. We hold that
       it acquired an easement. Use is continuous if it is as regular as the nature of the
@@ -60,7 +59,7 @@ authorities:
       and the owner's silence is not permission. Permission given before the period is complete
       ends the adverse use, but permission given afterward does not affect a vested easement.
       The claimant need not show that the route is its only access.
-  - title: Meadow Farm v. Granite Aggregates (Tamarack Court of Appeals 2018) (fictional)
+  - title: Meadow Farm v. Granite Aggregates (fictional Tamarack Court of Appeals 2018)
     text: >-
       The holder of a prescriptive easement for occasional farm vehicles opened a quarry and
       began sending 40 trucks a day over the road. We affirm an injunction against the quarry

@@ -52,7 +52,7 @@ authorities:
 
       Section 16-140. A claimant's damages are reduced in proportion to the claimant's share of
       the fault. A claimant whose share is 50 percent or more recovers nothing.
-  - title: Customer v. Fairway Foods (Tamarack Supreme Court 2017) (fictional)
+  - title: Customer v. Fairway Foods (fictional Tamarack Supreme Court 2017)
     text: >-
       A customer slipped on syrup that had been on the floor for 40 minutes. We reinstate her
       verdict. The age of a spill may be shown by direct evidence or by its condition, such as
@@ -60,7 +60,7 @@ authorities:
       it is evidence of what is reasonable. The customer's failure to look down did not bar her
       claim. Shoppers are expected to look at merchandise, and inattention is a matter of
       comparative fault for the jury.
-  - title: Patron v. Quickstop Pantry (Tamarack Court of Appeals 2020) (fictional)
+  - title: Patron v. Quickstop Pantry (fictional Tamarack Court of Appeals 2020)
     text: >-
       A patron slipped on clean, clear water. She had no evidence of when it was spilled, and an
       employee had found the floor dry ten minutes earlier. Because a jury could not find

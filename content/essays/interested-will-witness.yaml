@@ -62,14 +62,14 @@ authorities:
 
       Section 201. If a person dies without a will and without a spouse, the surviving children
       inherit the whole estate in equal shares.
-  - title: In re Estate of a Beekeeper (Tamarack Supreme Court 2013) (fictional)
+  - title: In re Estate of a Beekeeper (fictional Tamarack Supreme Court 2013)
     text: >-
       The testator crossed out a $5,000 gift and wrote in $15,000 without witnesses. The new
       gift fails. We hold, however, that the original gift stands. When a revocation depends on
       a replacement that proves invalid, we disregard the revocation if the testator would have
       preferred the original gift to none and its terms can still be proved. An attempted
       increase is strong evidence of that preference.
-  - title: In re Estate of a Ferry Captain (Tamarack Court of Appeals 2017) (fictional)
+  - title: In re Estate of a Ferry Captain (fictional Tamarack Court of Appeals 2017)
     text: >-
       After a quarrel with his nephew, the testator crossed out the nephew's gift and wrote
       nothing in its place. The gift was revoked under section 118, which requires no witnesses.

@@ -57,7 +57,7 @@ authorities:
 
       (c) This section does not limit a member's liability on a personal guaranty or a court's
       power to pierce the company's veil.
-  - title: Atlas Paper v. Inkwell Press LLC (Tamarack Supreme Court 2016) (fictional)
+  - title: Atlas Paper v. Inkwell Press LLC (fictional Tamarack Supreme Court 2016)
     text: >-
       To pierce the veil, a creditor must prove that (1) the member so disregarded the company's
       separate finances that it was his alter ego, (2) he used the company to commit a fraud or
@@ -65,8 +65,7 @@ authorities:
       household bills from its account and, after being sued, transferred its presses to himself
       for nothing. He is liable. A creditor that takes no guaranty accepts the risk of honest
       failure, not the risk that the owner will strip the company.
-  - title: >-
-      Harvest Produce v. Corner Bistro LLC (Tamarack Court of Appeals 2020) (fictional)
+  - title: Harvest Produce v. Corner Bistro LLC (fictional Tamarack Court of Appeals 2020)
     text: >-
       A restaurant failed after road construction drove its customers away. Its member had twice
       charged personal meals to the company, but she recorded and repaid both charges and took

@@ -43,8 +43,7 @@ facts: >-
   Technician. The attorney has not read Brightwater and will meet Evergreen's owner tomorrow
   morning. She wants a summary that she can read in five minutes.
 authorities:
-  - title: >-
-      Brightwater Pools v. Service Technician (Tamarack Supreme Court 2024) (fictional)
+  - title: Brightwater Pools v. Service Technician (fictional Tamarack Supreme Court 2024)
     text: >-
       Brightwater Pools hired the defendant as an at-will technician in 2016. In 2020, it
       required him, on pain of dismissal, to sign a covenant not to compete within 25 miles for
@@ -79,7 +78,7 @@ authorities:
     text: >-
       A covenant not to compete is enforceable only if it is reasonable in duration and area. A
       covenant signed after employment begins must also be supported by new consideration.
-  - title: Keystone Alarm v. Installer (Tamarack Court of Appeals 2011) (fictional)
+  - title: Keystone Alarm v. Installer (fictional Tamarack Court of Appeals 2011)
     text: >-
       An at-will installer signed a covenant three years after he was hired and stayed for 14
       more months. We enforce the covenant. Continued employment for at least a year is new

@@ -53,7 +53,7 @@ authorities:
       before or when the employment begins, (2) no confidential information is disclosed, and
       (3) it gives the former firm written notice describing the screen within 14 days after the
       employment begins.
-  - title: Pinecrest Dairy v. Valley Freight (Tamarack Supreme Court 2018) (fictional)
+  - title: Pinecrest Dairy v. Valley Freight (fictional Tamarack Supreme Court 2018)
     text: >-
       A firm hired its opponent's legal secretary and told her orally to stay away from the
       case. She kept access to the file and twice typed letters in it. We order
@@ -63,7 +63,7 @@ authorities:
       and actual barriers to the file. An isolated clerical slip that is promptly reported and
       passes no information does not defeat a screen. Written notice is a separate, mandatory
       condition, and the opponent's actual knowledge is no substitute for it.
-  - title: Summit Bank v. Ridgeway Mills (Tamarack Supreme Court 2021) (fictional)
+  - title: Summit Bank v. Ridgeway Mills (fictional Tamarack Supreme Court 2021)
     text: >-
       An attorney who had been lead counsel for the bank joined the firm representing the mill
       in the same case. No screen can cure the conflict of an attorney who had so substantial a

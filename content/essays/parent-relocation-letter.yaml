@@ -59,7 +59,7 @@ authorities:
       Section 352. A parent may not withhold parenting time because support is unpaid. Unpaid
       support may be collected by a motion to enforce.
   - title: >-
-      In re Marriage of an Engineer and a Chef (Tamarack Supreme Court 2019) (fictional)
+      In re Marriage of an Engineer and a Chef (fictional Tamarack Supreme Court 2019)
     text: >-
       We approve a mother's move of 200 miles for a substantial raise and help from relatives.
       She had looked for work locally, and she offered long summer visits and shared travel. The

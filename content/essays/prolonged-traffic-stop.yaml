@@ -56,7 +56,7 @@ authorities:
 
       (c) Evidence obtained as a result of a detention that violates this section must be
       suppressed.
-  - title: State v. Motorist (Tamarack Supreme Court 2018) (fictional)
+  - title: State v. Motorist (fictional Tamarack Supreme Court 2018)
     text: >-
       After issuing a ticket, an officer held a nervous driver for six minutes to await a dog.
       We order suppression. Section 52-214 has no exception for brief delays. Suspicion is
@@ -64,7 +64,7 @@ authorities:
       innocent drivers' cars do not suffice, even in combination. A refusal to permit a search
       may not be considered at all. Nor does a driver consent by submitting to an officer's
       command.
-  - title: State v. Van Driver (Tamarack Court of Appeals 2021) (fictional)
+  - title: State v. Van Driver (fictional Tamarack Court of Appeals 2021)
     text: >-
       A second officer walked a dog around a van while the first was still diligently checking
       the driver's license. Because the sniff added no time to the stop, it required no

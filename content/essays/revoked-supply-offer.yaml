@@ -57,7 +57,7 @@ authorities:
       unreasonable delay, make a reasonable purchase of substitute goods. The buyer may recover
       the amount by which their price exceeds the contract price, plus added expenses of
       transportation. Damages for emotional distress and punitive damages are not available.
-  - title: Ironwood Fence v. Delta Wire (Tamarack Supreme Court 2015) (fictional)
+  - title: Ironwood Fence v. Delta Wire (fictional Tamarack Supreme Court 2015)
     text: >-
       A seller made a firm offer under section 21. The buyer replied, "Your price is too high.
       We will take the wire only at ten percent less." The seller sold the wire elsewhere, and
@@ -66,7 +66,7 @@ authorities:
       which shows that the offer is still under consideration, is neither a rejection nor a
       counteroffer.
   - title: >-
-      Crestview Hotel v. Brightway Painting (Tamarack Court of Appeals 2021) (fictional)
+      Crestview Hotel v. Brightway Painting (fictional Tamarack Court of Appeals 2021)
     text: >-
       A painter promised in writing to keep its offer to paint a hotel open for a month but
       withdrew it after a week. The revocation was effective. This was an offer of services, and

@@ -56,7 +56,7 @@ authorities:
 
 
       (d) An action under this section must be filed within one year after the tenant moves out.
-  - title: Tenant v. Millpond Apartments (Tamarack Court of Appeals 2019) (fictional)
+  - title: Tenant v. Millpond Apartments (fictional Tamarack Court of Appeals 2019)
     text: >-
       The landlord mailed its statement nine days late because its bookkeeper was ill. Lateness
       alone is not bad faith under section 27-405. The tenant must show that the landlord knew
