@@ -46,7 +46,7 @@ facts: >-
 
   Monday, May 25, 2026, is a legal holiday.
 authorities:
-  - title: "Tamarack Code of Civil Procedure \xA7\xA7 8, 12 and 71 (fictional)"
+  - title: Tamarack Code of Civil Procedure §§ 8, 12 and 71 (fictional)
     text: >-
       Section 8. A corporation is served by delivering the summons and complaint to an officer,
       its registered agent or a managing agent.

@@ -43,7 +43,7 @@ facts: >-
   the client was trespassing once she passed the sign, she provoked the dog, and the homeowner
   had no reason to think that the dog was dangerous. No lawsuit has been filed.
 authorities:
-  - title: "Tamarack Code \xA7 14-210, Dog bites (fictional)"
+  - title: Tamarack Code § 14-210, Dog bites (fictional)
     text: >-
       (a) The owner of a dog is liable to a person whom the dog bites, without provocation,
       while the person is in a public place or lawfully on private property. Liability does not

@@ -43,7 +43,7 @@ facts: >-
   The client plans to open a wedding barn next year. It would like about 150 guests' cars to use
   the lane on each event night.
 authorities:
-  - title: "Tamarack Code \xA7 31-502, Prescriptive easements (fictional)"
+  - title: Tamarack Code § 31-502, Prescriptive easements (fictional)
     text: >-
       (a) A person acquires an easement by using another's land openly, adversely and
       continuously for 15 years. The easement vests when that period is complete.

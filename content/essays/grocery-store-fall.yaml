@@ -42,7 +42,7 @@ facts: >-
   about it, and that the client would have seen it if she had been watching where she was going.
   The store has since repainted its parking lot and changed its weekend hours.
 authorities:
-  - title: "Tamarack Code \xA7\xA7 16-120 and 16-140 (fictional)"
+  - title: Tamarack Code §§ 16-120 and 16-140 (fictional)
     text: >-
       Section 16-120. A business is liable to a customer injured by a substance on its floor if
       it had actual or constructive notice of the substance and failed to use reasonable care to

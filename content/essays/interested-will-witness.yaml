@@ -43,7 +43,7 @@ facts: >-
   and because one of them is a beneficiary. The niece expects $30,000. The shelter claims
   $50,000, while the daughter says that crossing out the figure left the shelter with nothing.
 authorities:
-  - title: "Tamarack Probate Code \xA7\xA7 110, 112, 118 and 201 (fictional)"
+  - title: Tamarack Probate Code §§ 110, 112, 118 and 201 (fictional)
     text: >-
       Section 110. A will, or a change that adds to a gift, must be in writing, signed by the
       testator and signed by two witnesses who saw the testator sign or heard the testator
@@ -158,7 +158,7 @@ rubric:
     - >-
       Finds the will valid because the testator acknowledged her signature and an interested
       witness does not invalidate it.
-    - "Reads \xA7\xA7 112 and 201 together to conclude that the niece takes nothing."
+    - Reads §§ 112 and 201 together to conclude that the niece takes nothing.
     - >-
       Rejects the $50,000 gift, restores the $20,000 gift under Beekeeper and distinguishes
       Ferry Captain.

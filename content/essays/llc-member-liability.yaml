@@ -44,7 +44,7 @@ facts: >-
   The member's attorney says that the business simply failed in a slow season and that
   Northfield took the risk by not asking for a guaranty.
 authorities:
-  - title: "Tamarack Code \xA7 22-304, Liability of members (fictional)"
+  - title: Tamarack Code § 22-304, Liability of members (fictional)
     text: >-
       (a) A debt of a limited liability company is solely the company's. A member is not liable
       for it merely by being a member or manager, or by signing a contract in a disclosed

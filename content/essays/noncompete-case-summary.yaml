@@ -74,7 +74,7 @@ authorities:
 
       One justice, dissenting: The technician in fact received two more years of wages. I would
       hold that employment that continues for a substantial time is new consideration.
-  - title: "Tamarack Code \xA7 19-808, Covenants not to compete (fictional)"
+  - title: Tamarack Code § 19-808, Covenants not to compete (fictional)
     text: >-
       A covenant not to compete is enforceable only if it is reasonable in duration and area. A
       covenant signed after employment begins must also be supported by new consideration.

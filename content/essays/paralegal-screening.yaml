@@ -43,7 +43,7 @@ facts: >-
   morning to say that he will move to disqualify the firm, relying on Summit Bank v. Ridgeway
   Mills.
 authorities:
-  - title: "Tamarack Code \xA7 40-118, Nonlawyer staff (fictional)"
+  - title: Tamarack Code § 40-118, Nonlawyer staff (fictional)
     text: >-
       (a) A nonlawyer who worked on a matter at one firm may not work on that matter for an
       adverse party at another firm or disclose confidential information about it.

@@ -38,7 +38,7 @@ facts: >-
   until he catches up on support. She mentions that he has bought a new motorcycle and that she
   has never liked his sister. The daughter has not been told about the move.
 authorities:
-  - title: "Tamarack Family Code \xA7\xA7 340 and 352 (fictional)"
+  - title: Tamarack Family Code §§ 340 and 352 (fictional)
     text: >-
       Section 340. (a) A parent who intends to move a child's main home more than 100 miles,
       within or outside the state, must send the other parent notice by certified mail at least

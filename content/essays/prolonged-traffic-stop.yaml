@@ -43,7 +43,7 @@ facts: >-
   and that the client agreed to wait. She cites State v. Van Driver. The client has no criminal
   record and is taking evening classes in welding.
 authorities:
-  - title: "Tamarack Code \xA7 52-214, Traffic stops (fictional)"
+  - title: Tamarack Code § 52-214, Traffic stops (fictional)
     text: >-
       (a) An officer may stop a vehicle for an observed traffic or equipment violation and may
       detain the driver for the time reasonably needed to check records and issue a citation or

@@ -45,7 +45,7 @@ facts: >-
   lesson" with punitive damages. She also mentions that the bakery won a regional award for its
   sourdough last year.
 authorities:
-  - title: "Tamarack Sales Code \xA7\xA7 21 and 64 (fictional)"
+  - title: Tamarack Sales Code §§ 21 and 64 (fictional)
     text: >-
       Section 21. A merchant's signed, written offer to buy or sell goods that promises to
       remain open for a stated time of up to 90 days cannot be revoked during that time, even if
@@ -161,7 +161,7 @@ rubric:
     - >-
       Finds the substitute purchase prompt and reasonable, and calculates $8,000 plus $600, or
       $8,600.
-    - "States that \xA7 64 allows neither punitive damages nor damages for distress."
+    - States that § 64 allows neither punitive damages nor damages for distress.
   organization:
     - A heading names the recipient, the writer and the subject.
     - >-

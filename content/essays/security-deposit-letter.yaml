@@ -39,7 +39,7 @@ facts: >-
   have to pay our fees out of what she recovers, and how long she has to sue. She has not yet
   sent us her lease, her photographs or the envelope.
 authorities:
-  - title: "Tamarack Code \xA7 27-405, Security deposits (fictional)"
+  - title: Tamarack Code § 27-405, Security deposits (fictional)
     text: >-
       (a) Within 30 days after a tenant moves out and gives a forwarding address in writing, the
       landlord must mail the tenant the deposit or an itemized statement of deductions with any
