@@ -34,6 +34,7 @@ paths:
           content:
             application/json:
               schema: {$ref: '#/components/schemas/Content'}
+        '304': {description: If-None-Match holds the current ETag}
         default: {$ref: '#/components/responses/Error'}
   /exhibits/{exhibitId}:
     get:
@@ -268,12 +269,111 @@ paths:
       responses:
         '202': {description: Accepted}
         default: {$ref: '#/components/responses/Error'}
+  /editor/publish:
+    post:
+      operationId: publishContent
+      summary: Publish content in one transaction
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/PublishRequest'}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/PublishResult'}
+        default: {$ref: '#/components/responses/Error'}
+  /editor/exhibits:
+    post:
+      operationId: uploadExhibit
+      summary: Upload a JPEG or PNG for processing
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: {type: string, format: binary}
+      responses:
+        '202':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ExhibitUpload'}
+        default: {$ref: '#/components/responses/Error'}
+  /editor/exhibits/{exhibitId}:
+    get:
+      operationId: getExhibitUpload
+      summary: The processing status of an exhibit
+      parameters:
+        - name: exhibitId
+          in: path
+          required: true
+          schema: {type: string}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ExhibitUpload'}
+        default: {$ref: '#/components/responses/Error'}
+  /editor/reports:
+    get:
+      operationId: listReports
+      summary: Open reports, oldest first, or resolved reports, latest first
+      parameters:
+        - name: resolved
+          in: query
+          schema: {type: boolean}
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ReportList'}
+        default: {$ref: '#/components/responses/Error'}
+  /editor/reports/{reportId}/resolve:
+    post:
+      operationId: resolveReport
+      summary: Mark a report as resolved
+      parameters:
+        - name: reportId
+          in: path
+          required: true
+          schema: {type: string, format: uuid}
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: {$ref: '#/components/schemas/ReportResolution'}
+      responses:
+        '204': {description: No content}
+        default: {$ref: '#/components/responses/Error'}
+  /editor/item-analysis:
+    get:
+      operationId: getItemAnalysis
+      summary: Questions by their share of correct first answers, lowest first
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: {$ref: '#/components/schemas/ItemAnalysis'}
+        default: {$ref: '#/components/responses/Error'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
   responses:
     Error:
       description: A refused or failed request. A 429 carries Retry-After.
+      headers:
+        Retry-After:
+          description: Seconds until the rate limit ends.
+          schema: {type: integer}
       content:
         application/json:
           schema: {$ref: '#/components/schemas/Error'}
@@ -284,6 +384,7 @@ components:
       properties:
         errorCode:
           type: string
+          x-go-type-name: ErrorCode
           enum: [invalid_request, invalid_records, body_too_large, not_found, unauthorized, forbidden,
             account_deleted, code_incorrect, code_expired, rate_limited, reset_generation_mismatch, mail_unavailable,
             unavailable, internal]
@@ -301,9 +402,9 @@ components:
       type: object
       required: [id, name, shortName, group, order]
       properties:
-        id: {type: string}
-        name: {type: string}
-        shortName: {type: string}
+        id: {type: string, maxLength: 200, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+        name: {type: string, minLength: 1, maxLength: 200}
+        shortName: {type: string, minLength: 1}
         group:
           type: string
           enum: [core, substantive]
@@ -329,15 +430,16 @@ components:
         id: {type: string, maxLength: 200, description: 'Derived from the uploaded bytes, so an id always
             names the same image.'}
         altText: {type: string, maxLength: 2000}
+    ItemKind:
+      type: string
+      enum: [term, tf, mcq]
     Item:
       type: object
       required: [id, setId, kind, prompt, answer, options]
       properties:
         id: {type: string}
         setId: {type: string}
-        kind:
-          type: string
-          enum: [term, tf, mcq]
+        kind: {$ref: '#/components/schemas/ItemKind'}
         prompt: {type: string}
         answer: {type: string, description: 'The definition of a term, "true" or "false" for tf, or the
             correct option of an mcq.'}
@@ -346,45 +448,48 @@ components:
           description: Four for an mcq, otherwise empty.
           items: {type: string}
         correctIndex: {type: integer, minimum: 0}
-        explanation: {type: string}
-        authority: {type: string}
+        explanation: {type: string, x-go-type-skip-optional-pointer: true}
+        authority: {type: string, x-go-type-skip-optional-pointer: true}
         exhibit: {$ref: '#/components/schemas/Exhibit'}
     AreaWeight:
       type: object
       required: [areaId, weight]
       properties:
-        areaId: {type: string}
-        weight: {type: number, format: double}
+        areaId: {type: string, maxLength: 200, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+        weight: {type: number, format: double, minimum: 0, exclusiveMinimum: true}
     ExamFormatSection:
       type: object
       required: [name, timeLimitMin, mcqCount, tfCount, matchingCount, essayCount, areaWeights]
       properties:
-        name: {type: string}
-        timeLimitMin: {type: integer, minimum: 1}
+        name: {type: string, minLength: 1, maxLength: 200}
+        timeLimitMin: {type: integer, minimum: 1, maximum: 1440}
         mcqCount: {type: integer, minimum: 0}
         tfCount: {type: integer, minimum: 0}
         matchingCount: {type: integer, minimum: 0, description: The number of terms to match.}
         essayCount: {type: integer, minimum: 0, maximum: 1}
         areaWeights:
           type: array
+          minItems: 1
           items: {$ref: '#/components/schemas/AreaWeight'}
     ExamFormat:
       type: object
-      description: {type: string}
-      required: [id, name, order, sections]
+      required: [id, name, description, order, sections]
       properties:
-        id: {type: string}
-        name: {type: string}
+        id: {type: string, maxLength: 200, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+        name: {type: string, minLength: 1, maxLength: 200}
+        description: {type: string, minLength: 1}
         order: {type: integer, minimum: 0}
         sections:
           type: array
+          minItems: 1
+          maxItems: 20
           items: {$ref: '#/components/schemas/ExamFormatSection'}
     EssayAuthority:
       type: object
       required: [title, text]
       properties:
-        title: {type: string}
-        text: {type: string}
+        title: {type: string, minLength: 1}
+        text: {type: string, minLength: 1}
     EssayRubric:
       type: object
       description: The statements that a learner checks a response against, by criterion.
@@ -392,33 +497,33 @@ components:
       properties:
         analysis:
           type: array
-          items: {type: string}
+          items: {type: string, minLength: 1}
         organization:
           type: array
-          items: {type: string}
+          items: {type: string, minLength: 1}
         grammar:
           type: array
-          items: {type: string}
+          items: {type: string, minLength: 1}
         concision:
           type: array
-          items: {type: string}
+          items: {type: string, minLength: 1}
     EssayPrompt:
       type: object
       required: [id, areaId, title, order, isPremium, timeLimitMin, task, facts, authorities, modelAnswer,
         rubric]
       properties:
-        id: {type: string}
-        areaId: {type: string}
-        title: {type: string}
+        id: {type: string, maxLength: 200, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+        areaId: {type: string, maxLength: 200, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+        title: {type: string, minLength: 1}
         order: {type: integer, minimum: 0}
         isPremium: {type: boolean}
-        timeLimitMin: {type: integer, minimum: 1}
-        task: {type: string}
-        facts: {type: string}
+        timeLimitMin: {type: integer, minimum: 1, maximum: 1440}
+        task: {type: string, minLength: 1}
+        facts: {type: string, minLength: 1}
         authorities:
           type: array
           items: {$ref: '#/components/schemas/EssayAuthority'}
-        modelAnswer: {type: string}
+        modelAnswer: {type: string, minLength: 1}
         rubric: {$ref: '#/components/schemas/EssayRubric'}
     Content:
       type: object
@@ -658,6 +763,9 @@ components:
       required: [examBuildsUsed]
       properties:
         examBuildsUsed: {type: integer, minimum: 0, maximum: 1000000}
+    ReportReason:
+      type: string
+      enum: [wrong_answer, outdated, unclear, typo, other, support]
     Report:
       type: object
       description: A report on an item, or a support message if `itemId` is absent. A repeated `id` is
@@ -666,9 +774,7 @@ components:
       properties:
         id: {type: string, format: uuid}
         itemId: {type: string, maxLength: 200, minLength: 1}
-        reason:
-          type: string
-          enum: [wrong_answer, outdated, unclear, typo, other, support]
+        reason: {$ref: '#/components/schemas/ReportReason'}
         message: {type: string, maxLength: 2000}
         replyEmail: {type: string, maxLength: 254}
     Event:
@@ -680,3 +786,143 @@ components:
         type:
           type: string
           enum: [content_updated, progress_updated, account_deleted]
+    ItemSource:
+      type: object
+      description: An item as an editor writes it.
+      required: [id, kind, prompt, answer]
+      properties:
+        id: {type: string, maxLength: 200, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+        kind: {$ref: '#/components/schemas/ItemKind'}
+        prompt: {type: string, minLength: 1, maxLength: 4000}
+        answer: {type: string, minLength: 1, maxLength: 2000}
+        options:
+          type: array
+          x-go-type-skip-optional-pointer: true
+          items: {type: string, minLength: 1, maxLength: 2000}
+        explanation: {type: string, maxLength: 4000, x-go-type-skip-optional-pointer: true}
+        authority: {type: string, maxLength: 1000, x-go-type-skip-optional-pointer: true}
+        exhibit: {$ref: '#/components/schemas/Exhibit'}
+    SetSource:
+      type: object
+      description: A set as an editor writes it. The server assigns its version.
+      required: [id, areaId, title, order, isPremium, keyRules, items]
+      properties:
+        id: {type: string, maxLength: 200, pattern: '^[a-z0-9]+(-[a-z0-9]+)*$'}
+        areaId: {type: string, minLength: 1}
+        title: {type: string, minLength: 1, maxLength: 200}
+        order: {type: integer, minimum: 0}
+        isPremium: {type: boolean}
+        keyRules:
+          type: array
+          maxItems: 20
+          items: {type: string, minLength: 1, maxLength: 1000}
+        items:
+          type: array
+          maxItems: 500
+          items: {$ref: '#/components/schemas/ItemSource'}
+    Bank:
+      type: object
+      required: [areas, sets, examFormats, essayPrompts]
+      properties:
+        areas:
+          type: array
+          items: {$ref: '#/components/schemas/Area'}
+        sets:
+          type: array
+          items: {$ref: '#/components/schemas/SetSource'}
+        examFormats:
+          type: array
+          items: {$ref: '#/components/schemas/ExamFormat'}
+        essayPrompts:
+          type: array
+          items: {$ref: '#/components/schemas/EssayPrompt'}
+    PublishRequest:
+      type: object
+      required: [bank, dryRun, deleteMissing]
+      properties:
+        bank: {$ref: '#/components/schemas/Bank'}
+        dryRun: {type: boolean, description: Report the changes and store nothing.}
+        deleteMissing: {type: boolean, description: Delete published documents that `bank` lacks.}
+    DocumentKind:
+      type: string
+      enum: [area, set, exam_format, essay_prompt]
+    ChangeAction:
+      type: string
+      enum: [created, updated, deleted]
+    DocumentChange:
+      type: object
+      required: [kind, id, action]
+      properties:
+        kind: {$ref: '#/components/schemas/DocumentKind'}
+        id: {type: string}
+        action: {$ref: '#/components/schemas/ChangeAction'}
+        itemChanges:
+          type: array
+          description: For an updated set, the items that differ.
+          x-go-type-skip-optional-pointer: true
+          items: {$ref: '#/components/schemas/ItemChange'}
+    ItemChange:
+      type: object
+      required: [id, action]
+      properties:
+        id: {type: string}
+        action: {$ref: '#/components/schemas/ChangeAction'}
+    PublishResult:
+      type: object
+      required: [changes]
+      properties:
+        changes:
+          type: array
+          items: {$ref: '#/components/schemas/DocumentChange'}
+    ExhibitUpload:
+      type: object
+      required: [id, status]
+      properties:
+        id: {type: string}
+        status:
+          type: string
+          enum: [pending, ready, failed]
+        failureReason: {type: string, x-go-type-skip-optional-pointer: true}
+    StoredReport:
+      type: object
+      required: [id, reason, message, createdAt]
+      properties:
+        id: {type: string, format: uuid}
+        itemId: {type: string}
+        reason: {$ref: '#/components/schemas/ReportReason'}
+        message: {type: string}
+        replyEmail: {type: string}
+        createdAt: {type: string, format: date-time}
+        resolvedAt: {type: string, format: date-time}
+        resolutionNote: {type: string}
+    ReportList:
+      type: object
+      required: [reports, totalCount]
+      properties:
+        reports:
+          type: array
+          maxItems: 500
+          items: {$ref: '#/components/schemas/StoredReport'}
+        totalCount: {type: integer, minimum: 0}
+    ReportResolution:
+      type: object
+      required: [note]
+      properties:
+        note: {type: string, maxLength: 2000}
+    ItemStatistic:
+      type: object
+      required: [itemId, setId, prompt, learnerCount, correctShare]
+      properties:
+        itemId: {type: string}
+        setId: {type: string}
+        prompt: {type: string}
+        learnerCount: {type: integer, minimum: 1}
+        correctShare: {type: number, format: double, minimum: 0, maximum: 1}
+    ItemAnalysis:
+      type: object
+      required: [items, minimumLearnerCount]
+      properties:
+        items:
+          type: array
+          items: {$ref: '#/components/schemas/ItemStatistic'}
+        minimumLearnerCount: {type: integer, minimum: 1}

@@ -1,0 +1,69 @@
+// Package localdb creates databases for development and tests on a running PostgreSQL server.
+package localdb
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+
+	"pincite/server/internal/database"
+)
+
+// DefaultURL names the pincite_dev database on this computer. The user defaults to the OS user.
+const DefaultURL = "postgres://localhost:5432/pincite_dev"
+
+const connectTimeout = 5 * time.Second
+
+// CreateIfMissing creates the database that databaseURL names, unless it exists.
+func CreateIfMissing(ctx context.Context, databaseURL string) error {
+	config, err := parseURL(databaseURL)
+	if err != nil {
+		return err
+	}
+	connection, err := pgx.ConnectConfig(ctx, config)
+	if err == nil {
+		return connection.Close(ctx)
+	}
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); !ok || pgError.Code != pgerrcode.InvalidCatalogName {
+		return database.DescribeConnectError(err)
+	}
+	if err := executeOnServer(ctx, config, "CREATE DATABASE %s"); err != nil {
+		return fmt.Errorf("create database %s, or set DATABASE_URL to one that exists: %w", config.Database, err)
+	}
+	return nil
+}
+
+// Drop removes the database that databaseURL names.
+func Drop(ctx context.Context, databaseURL string) error {
+	config, err := parseURL(databaseURL)
+	if err != nil {
+		return err
+	}
+	return executeOnServer(ctx, config, "DROP DATABASE IF EXISTS %s WITH (FORCE)")
+}
+
+func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
+	config, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	config.ConnectTimeout = connectTimeout
+	return config, nil
+}
+
+// executeOnServer formats a statement with the database name of config and runs it in the postgres database.
+func executeOnServer(ctx context.Context, config *pgx.ConnConfig, format string) error {
+	serverConfig := config.Copy()
+	serverConfig.Database = "postgres"
+	connection, err := pgx.ConnectConfig(ctx, serverConfig)
+	if err != nil {
+		return database.DescribeConnectError(err)
+	}
+	_, err = connection.Exec(ctx, fmt.Sprintf(format, pgx.Identifier{config.Database}.Sanitize()))
+	return errors.Join(err, connection.Close(ctx))
+}
