@@ -4,6 +4,7 @@ package model
 import (
 	"encoding/json"
 	"errors"
+	"fmt"
 	"time"
 )
 
@@ -40,4 +41,14 @@ func (t Timestamp) MarshalJSON() ([]byte, error) { return json.Marshal(t.String(
 func (t *Timestamp) UnmarshalText(text []byte) (err error) {
 	*t, err = ParseTimestamp(string(text))
 	return err
+}
+
+// Scan implements sql.Scanner for a timestamptz column.
+func (t *Timestamp) Scan(source any) error {
+	value, ok := source.(time.Time)
+	if !ok {
+		return fmt.Errorf("scan %T into Timestamp", source)
+	}
+	*t = Timestamp(value.UTC())
+	return nil
 }
