@@ -187,8 +187,8 @@ items:
   - id: communications-grammar-demand
     kind: mcq
     prompt: >-
-      Which words complete the sentence in formal American English? "The judge insisted that the
-      defendant ___ present at tomorrow's hearing."
+      Which words complete the sentence in formal American English? "The motion requests that
+      the defendant ___ present at tomorrow's hearing."
     options:
       - be
       - will be
@@ -196,8 +196,8 @@ items:
       - was
     answer: be
     explanation: >-
-      A clause that states a demand takes the subjunctive, which is the base form of the verb.
-      "Is" would report a fact instead of stating a requirement.
+      A clause that states a request or demand takes the subjunctive, which is the base form of
+      the verb. "Is" would report a fact instead of stating a requirement.
     authority: Standard English usage
   - id: communications-grammar-earlier-past
     kind: mcq

@@ -374,7 +374,7 @@ items:
       misconduct?
     options:
       - No, because the friendship is real
-      - Yes, because lawyers may not appear before officials they know
+      - Yes, because lawyers may not appear before any official whom they know socially
       - No, because the lawyer never acted on the statement
       - Yes, because it implies an ability to influence an official improperly
     answer: Yes, because it implies an ability to influence an official improperly

@@ -70,13 +70,15 @@ items:
       harmed.
     explanation: A client's insistence on a course that the lawyer finds repugnant is one ground.
     authority: ABA Model Rule 1.16(b)
-  - id: ethics-client-relationship-diminished-capacity
+  - id: ethics-client-relationship-prepaid-plan
     kind: term
-    prompt: Client with diminished capacity
+    prompt: Prepaid legal service plan
     answer: >-
-      A represented person whose age or impairment limits the ability to make considered decisions.
-    explanation: The lawyer keeps the relationship as normal as is reasonably possible.
-    authority: ABA Model Rule 1.14(a)
+      An arrangement in which members pay in advance for access to lawyers when a need arises.
+    explanation: >-
+      Its operator may enroll members by live contact if they are not known to need help in a
+      particular matter.
+    authority: ABA Model Rule 7.3(e)
   - id: ethics-client-relationship-retaining-lien
     kind: term
     prompt: Retaining lien
@@ -263,9 +265,9 @@ items:
     options:
       - Suggest ways to make the plan harder to detect
       - Draft the papers after giving a written warning
-      - Explain the legal consequences of the plan and advise against it
+      - Explain its legal consequences
       - Have a paralegal draft the papers instead
-    answer: Explain the legal consequences of the plan and advise against it
+    answer: Explain its legal consequences
     explanation: >-
       A lawyer may discuss the consequences of any proposed conduct but may not counsel or assist
       a crime or fraud. A written warning does not permit the lawyer to help.
@@ -278,9 +280,9 @@ items:
     options:
       - Stop all work until the account is brought current
       - Nothing, since nonpayment is not a ground for withdrawal
-      - Move to withdraw and keep working until the court grants leave
+      - Seek leave and keep working in the meantime
       - Withdraw at once by sending the client a letter
-    answer: Move to withdraw and keep working until the court grants leave
+    answer: Seek leave and keep working in the meantime
     explanation: >-
       Nonpayment after a warning is a permitted ground, but the lawyer must follow the tribunal's
       rules. Until released, the lawyer owes the client full diligence.
@@ -368,10 +370,10 @@ items:
       what are her clients entitled to?
     options:
       - A share of the price paid for the practice
-      - A refund of fees that she has already earned
-      - Written notice, including their right to choose other counsel
+      - A refund of the fees that she has already earned
+      - Written notice of the sale and their options
       - A veto over the sale of the practice
-    answer: Written notice, including their right to choose other counsel
+    answer: Written notice of the sale and their options
     explanation: >-
       Clients must be told of the sale and of their right to take their files elsewhere. Each
       controls his or her own matter but cannot block the sale.

@@ -121,7 +121,7 @@ items:
       Staying off the matter does not release her from confidentiality. She may neither reveal
       the information nor use it against the former client.
     authority: NALA Code of Ethics, Canon 7; ABA Model Rule 1.9(c)
-  - id: ethics-former-clients-waivable
+  - id: ethics-former-clients-former-client-consent
     kind: tf
     prompt: >-
       A former client can waive a lawyer's conflict by giving informed consent, confirmed in writing.

@@ -171,11 +171,11 @@ items:
     prompt: >-
       To whom are the ABA's Model Guidelines for the Utilization of Paralegal Services addressed?
     options:
-      - Directors of paralegal programs
-      - Lawyers who use the services of paralegals
-      - Paralegals who hold a credential
-      - Judges who award fees
-    answer: Lawyers who use the services of paralegals
+      - Educators
+      - Lawyers
+      - Paralegals
+      - Court administrators
+    answer: Lawyers
     explanation: >-
       The Guidelines state what a lawyer should do in delegating to and supervising paralegals.
       The codes addressed to paralegals themselves come from NALA and NFPA.
@@ -276,8 +276,8 @@ items:
       - As acceptable if the client's total is reasonable
       - As solely the billing lawyer's responsibility
       - As a matter left to the firm's policy
-      - As fraudulent billing, regardless of the amounts involved
-    answer: As fraudulent billing, regardless of the amounts involved
+      - As fraudulent billing
+    answer: As fraudulent billing
     explanation: >-
       The code requires a paralegal's own time records to be accurate and honest. A reasonable
       total does not excuse charging for time that was not worked.

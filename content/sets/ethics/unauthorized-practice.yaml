@@ -40,10 +40,10 @@ items:
     explanation: >-
       A nonlawyer may tell someone the amount of a filing fee or where to find a court form.
     authority: Common law, majority rule
-  - id: ethics-unauthorized-practice-pro-se
+  - id: ethics-unauthorized-practice-self-representation
     kind: term
-    prompt: Pro se
-    answer: Appearing in one's own case without a lawyer.
+    prompt: Right of self-representation
+    answer: A person's entitlement to handle his or her own case without a lawyer.
     explanation: >-
       The right is personal, so it does not allow a nonlawyer to appear for a friend or relative.
     authority: 28 U.S.C. § 1654
