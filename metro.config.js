@@ -13,4 +13,10 @@ config.resolver.blockList = [
   }),
 ];
 
+// Release transforms inline these values, so a cached transform is valid only for the same values.
+config.cacheVersion = JSON.stringify([
+  process.env.EXPO_PUBLIC_API_URL,
+  process.env.EXPO_PUBLIC_BUGSNAG_API_KEY,
+]);
+
 module.exports = config;
