@@ -64,11 +64,11 @@ items:
     answer: The mental ability that the law requires for making a will.
     explanation: The standard is lower than the one for making a contract.
     authority: Law of wills, majority rule
-  - id: probate-wills-undue-influence
+  - id: probate-wills-insane-delusion
     kind: term
-    prompt: Undue influence
-    answer: Pressure that overcomes a person's free choice and substitutes another's wishes.
-    explanation: Advice, affection and ordinary persuasion are not enough.
+    prompt: Insane delusion
+    answer: A false belief, held against all reason and evidence, that can invalidate a will.
+    explanation: It defeats only the provisions that it caused.
     authority: Law of wills, majority rule
   - id: probate-wills-no-contest-clause
     kind: term
