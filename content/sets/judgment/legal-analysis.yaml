@@ -289,10 +289,10 @@ items:
       battery." What does it most need?
     options:
       - Stronger words of certainty
-      - Facts matched to each element
+      - The client's facts matched to each element
       - A longer quotation of the rule
       - A history of the tort
-    answer: Facts matched to each element
+    answer: The client's facts matched to each element
     explanation: >-
       A conclusion persuades only when the reader sees how the facts meet the rule. More quotation
       adds law but still leaves out the reasoning.
