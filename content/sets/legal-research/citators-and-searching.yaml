@@ -95,7 +95,7 @@ items:
     authority: Legal research convention
   - id: legal-research-citators-and-searching-no-flag
     kind: tf
-    prompt: A case with no negative citator symbol is certain to be good law.
+    prompt: The absence of a negative citator symbol establishes that a case is still good law.
     answer: false
     explanation: >-
       A new statute or a decision that never cites the case can undermine it without triggering

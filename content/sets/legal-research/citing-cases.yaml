@@ -100,8 +100,8 @@ items:
   - id: legal-research-citing-cases-first-party
     kind: tf
     prompt: >-
-      The first party named in a U.S. Supreme Court case is necessarily the one who was the plaintiff
-      at trial.
+      The U.S. Supreme Court keeps the trial plaintiff first in a case name, whichever party sought
+      review.
     answer: false
     explanation: >-
       The Court lists the petitioner first, and that may be the original defendant. The opinion
@@ -198,8 +198,8 @@ items:
   - id: legal-research-citing-cases-many-parties
     kind: mcq
     prompt: >-
-      A caption reads "Maria T. Alvarez and John Reed, Plaintiffs, versus Peter Novak, et al.,
-      Defendants." What is the Bluebook case name?
+      A hypothetical caption reads "Maria T. Alvarez and John Reed, Plaintiffs, versus Peter Novak,
+      et al., Defendants." What is the Bluebook case name?
     options:
       - Alvarez & Reed v. Novak
       - Maria T. Alvarez v. Peter Novak
@@ -228,8 +228,8 @@ items:
   - id: legal-research-citing-cases-own-state
     kind: mcq
     prompt: >-
-      A Bluebook citation refers to a Vermont Supreme Court decision captioned "State of Vermont
-      v. Daniel Price." What is the case name?
+      A Bluebook citation refers to a hypothetical Vermont Supreme Court decision captioned "State
+      of Vermont v. Daniel Price." What is the case name?
     options:
       - State v. Price
       - Vermont v. Price
@@ -273,8 +273,8 @@ items:
   - id: legal-research-citing-cases-missing-element
     kind: mcq
     prompt: >-
-      A draft cites a federal appellate case as "Lane v. Ortiz, 512 F.3d 210, 214 (2008)." What
-      is missing?
+      A draft cites a hypothetical federal appellate case as "Lane v. Ortiz, 512 F.3d 210, 214
+      (2008)." What is missing?
     options:
       - The docket number
       - The deciding court
@@ -287,7 +287,7 @@ items:
     authority: The Bluebook, Rule 10.4(a)
   - id: legal-research-citing-cases-state-parenthetical
     kind: mcq
-    prompt: A citation ends "845 P.2d 100 (Kan. 1993)." Which court decided the case?
+    prompt: A citation to the Pacific Reporter ends "(Kan. 1993)." Which court decided the case?
     options:
       - The federal district court in Kansas
       - The Kansas Court of Appeals

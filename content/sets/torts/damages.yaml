@@ -243,10 +243,10 @@ items:
       are $100,000. A driver is 20 percent at fault, and an insolvent trucker is 80 percent at
       fault. How much does the driver owe?
     options:
-      - $80,000, the unpaid share
+      - $80,000
       - $20,000
-      - $50,000, an equal share
-      - $100,000 in full
+      - $50,000
+      - $100,000
     answer: $20,000
     explanation: >-
       Under several liability each defendant pays only its own percentage, and the plaintiff bears

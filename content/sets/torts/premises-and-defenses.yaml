@@ -214,7 +214,7 @@ items:
     options:
       - $200,000
       - $140,000
-      - No damages
+      - Nothing
       - $60,000
     answer: $60,000
     explanation: >-
@@ -242,9 +242,9 @@ items:
       In a contributory negligence jurisdiction, a pedestrian with $100,000 in damages is found
       5 percent at fault. No exception applies. What does the pedestrian recover?
     options:
-      - $95,000 in damages
-      - $100,000 in damages
-      - $5,000 in damages
+      - $95,000
+      - $100,000
+      - $5,000
       - Nothing
     answer: Nothing
     explanation: >-
