@@ -81,6 +81,8 @@ runScript(async () => {
   try {
     await Promise.race([stopSignal, runServers(httpAddress, metroPort, servers)]);
   } finally {
-    await Promise.all(servers.map(stopProcess));
+    for (const server of servers) {
+      await stopProcess(server);
+    }
   }
 });

@@ -2,7 +2,7 @@ import { runCommand } from './processes';
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
-/** Keeps the Expo CLI off the network and stops it from rewriting tsconfig.json. */
+/** Stops the Expo CLI from calling Expo's services and from rewriting tsconfig.json. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',

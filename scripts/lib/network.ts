@@ -34,14 +34,14 @@ export async function isPortInUse(port: number): Promise<boolean> {
 
 /** Polls `url` until it answers 2xx. Rejects if `server` exits or the startup timeout elapses. */
 export async function waitUntilReady(url: string, server: ChildProcess): Promise<void> {
-  const signal = AbortSignal.timeout(STARTUP_TIMEOUT_MS);
-  while (!hasExited(server) && !signal.aborted) {
-    const response = await fetch(url, { signal }).catch(() => null);
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (!hasExited(server) && Date.now() < deadline) {
+    const response = await fetch(url).catch(() => null);
     if (response?.ok) {
       return;
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  const reason = signal.aborted ? `no 2xx within ${STARTUP_TIMEOUT_MS} ms` : 'the server exited';
+  const reason = hasExited(server) ? 'the server exited' : `no 2xx in ${STARTUP_TIMEOUT_MS} ms`;
   throw new Error(`${url} did not become ready: ${reason}.`);
 }

@@ -4,6 +4,11 @@ import path from 'node:path';
 import which from 'which';
 import { PROJECT_ROOT } from './environment';
 
+interface ProcessOptions extends Pick<SpawnOptions, 'cwd' | 'stdio'> {
+  /** Added to this process's environment. */
+  env?: Record<string, string>;
+}
+
 const INSTALLATION_HINTS = {
   go: 'Install Go from https://go.dev/dl/ and open a new terminal.',
   'golangci-lint': 'Install it from https://golangci-lint.run and open a new terminal.',
@@ -19,11 +24,11 @@ export function findProgram(name: keyof typeof INSTALLATION_HINTS): string {
   return programPath;
 }
 
-/** Starts a process in the project root. `options.env` is added to this process's environment. */
+/** Starts a process in the project root. */
 export function startProcess(
   command: string,
   args: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): ChildProcess {
   const env = { ...process.env, ...options.env };
   return spawn(command, args, { cwd: PROJECT_ROOT, stdio: 'inherit', ...options, env });
@@ -33,7 +38,7 @@ export function startProcess(
 export async function runCommand(
   command: string,
   args: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): Promise<void> {
   const [exitCode, signal] = await once(startProcess(command, args, options), 'exit');
   if (exitCode !== 0) {
