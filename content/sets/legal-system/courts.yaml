@@ -65,13 +65,12 @@ items:
     explanation: >-
       A judge's law clerk is a different job, which involves research and drafting in chambers.
     authority: 28 U.S.C. § 751; Fed. R. Civ. P. 79
-  - id: legal-system-courts-pro-se
+  - id: legal-system-courts-senior-judge
     kind: term
-    prompt: Pro se
-    answer: Appearing on one's own behalf, without a lawyer.
-    explanation: >-
-      An individual may do so in federal court, but a corporation must appear through counsel.
-    authority: 28 U.S.C. § 1654
+    prompt: Senior judge
+    answer: A life-tenured federal judge who has left active service but may keep hearing cases.
+    explanation: Taking this status opens a seat on the court for a new appointment.
+    authority: 28 U.S.C. §§ 294, 371(b)
   - id: legal-system-courts-in-forma-pauperis
     kind: term
     prompt: In forma pauperis

@@ -220,7 +220,7 @@ items:
     options:
       - No, because only a subpoena reaches a vendor's servers
       - Yes, because they are within its control
-      - Yes, but only if the vendor is joined
+      - Yes, because a party must gather records from any source
       - No, because they are not in its possession
     answer: Yes, because they are within its control
     explanation: >-
@@ -323,11 +323,11 @@ items:
       A federal defendant hires a chemist to advise on the lawsuit but not to testify. When may
       the plaintiff depose the chemist about her opinions?
     options:
-      - Only in exceptional circumstances that leave no other practical source
+      - Only in exceptional circumstances
       - As soon as the plaintiff offers to pay her fee
       - Whenever her opinions are relevant to a claim
       - After she serves the written report that the rules require
-    answer: Only in exceptional circumstances that leave no other practical source
+    answer: Only in exceptional circumstances
     explanation: >-
       A nontestifying consultant is ordinarily shielded from discovery and writes no report. The
       exception covers cases such as a consultant's having tested a sample that no longer exists.

@@ -155,10 +155,10 @@ items:
       calls the friend, and the defendant is in the courtroom. Under the federal rules, why is
       the remark admissible?
     options:
-      - It is a statement against interest
-      - It is a present sense impression
+      - It is a statement against the declarant's interest
+      - It is a present sense impression of the crash
       - It is an opposing party's statement
-      - It is a recorded recollection
+      - It is a recorded recollection of the event
     answer: It is an opposing party's statement
     explanation: >-
       A party's own words are not hearsay when offered against that party. The exception for statements
@@ -305,7 +305,7 @@ items:
       court?
     options:
       - Yes, because the crime involved dishonesty
-      - Yes, but only if she served time in jail
+      - Yes, because any recent conviction may be used
       - No, because the crime is unrelated to the lawsuit
       - No, because only felonies may be used
     answer: Yes, because the crime involved dishonesty

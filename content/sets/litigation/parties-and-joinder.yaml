@@ -68,8 +68,9 @@ items:
     authority: Fed. R. Civ. P. 17(c)(2)
   - id: litigation-parties-and-joinder-consolidation
     kind: term
-    prompt: Consolidation
-    answer: The combining of separate actions in one court that share a question of law or fact.
+    prompt: Consolidation of actions
+    answer: >-
+      The combining of separate lawsuits in one court that share a question of law or fact.
     explanation: The court may combine them for all purposes or only for a hearing or trial.
     authority: Fed. R. Civ. P. 42(a)
   - id: litigation-parties-and-joinder-severance
@@ -95,7 +96,7 @@ items:
     answer: true
     explanation: >-
       A party may join as many claims as it has against an opponent. The same-transaction test
-      limits the joinder of parties, not of claims.
+      limits the joinder of parties, not of claims against one defendant.
     authority: Fed. R. Civ. P. 18(a)
   - id: litigation-parties-and-joinder-misjoinder
     kind: tf
@@ -141,7 +142,7 @@ items:
       - Yes, because the claims share an occurrence and a common question
       - No, because each of them has a separate injury to prove
       - No, because they seek different amounts
-      - Yes, but only if they are certified as a class
+      - Yes, because any two claims against one defendant may be joined
     answer: Yes, because the claims share an occurrence and a common question
     explanation: >-
       Plaintiffs may join when their claims arise from the same occurrence and share a question
@@ -229,10 +230,10 @@ items:
       A required party cannot be joined in a federal action. What does the court decide next?
     options:
       - Whether to certify the absent person as a class
-      - Whether, in equity and good conscience, the case should proceed
+      - Whether the case can fairly proceed anyway
       - Whether the absent person would probably have won
       - Whether to enter a default against the absent person
-    answer: Whether, in equity and good conscience, the case should proceed
+    answer: Whether the case can fairly proceed anyway
     explanation: >-
       The court weighs prejudice, ways to lessen it, the adequacy of a judgment and the plaintiff's
       other remedies. It cannot default someone who was never made a party.
