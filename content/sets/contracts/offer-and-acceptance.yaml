@@ -191,7 +191,7 @@ items:
       Would you be willing to take payment in two installments?" What effect does this have on
       the offer?
     options:
-      - It is a counteroffer that ends the offer
+      - It is a counteroffer that terminates the original offer
       - It is an inquiry that leaves the offer open
       - It is a rejection that takes effect when received
       - It is an acceptance with a proposed modification
@@ -257,7 +257,7 @@ items:
     options:
       - The owner owes $900 only if the offer was written
       - The revocation is effective and nothing is owed
-      - The painter is bound to finish the job
+      - The painter is now legally bound to finish the job
       - The painter may finish and collect $900
     answer: The painter may finish and collect $900
     explanation: >-
