@@ -1,56 +1,113 @@
-// Command dev runs the API for development.
+// Command dev runs the API for development: it creates the database, publishes the content
+// directory, and hands in stand-ins for SMTP and Redis.
 package main
 
 import (
 	"cmp"
 	"context"
 	"fmt"
+	"io"
 	"log/slog"
+	"net/http"
 	"os"
-	"os/signal"
-	"syscall"
+	"path/filepath"
+	"time"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/rs/cors"
 
 	"pincite/server/dev/localdb"
+	"pincite/server/dev/standin"
 	"pincite/server/internal/app"
-	"pincite/server/internal/bank"
-	"pincite/server/internal/content"
 	"pincite/server/internal/database"
-	"pincite/server/internal/model"
+	"pincite/server/internal/exhibit"
+	"pincite/server/internal/jobs"
+	"pincite/server/internal/keyedhash"
+	"pincite/server/internal/process"
 )
 
-func main() {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx)
-	stop()
-	if err != nil {
-		fmt.Fprintln(os.Stderr, err)
-		os.Exit(1)
-	}
+// maxRequestsPerClient is loose because tests sign in many addresses from one computer.
+const maxRequestsPerClient = 100_000
+
+type settings struct {
+	DatabaseURL      string     `env:"DATABASE_URL"`
+	HTTPAddress      string     `env:"HTTP_ADDR" envDefault:"127.0.0.1:8080"`
+	ContentDirectory string     `env:"CONTENT_DIR" envDefault:"../content"`
+	ExhibitDirectory string     `env:"EXHIBIT_DIR"`
+	JWTSecret        string     `env:"JWT_SECRET" envDefault:"pincite-development-secret-not-for-production"`
+	RedisURL         string     `env:"REDIS_URL"`
+	LogLevel         slog.Level `env:"LOG_LEVEL" envDefault:"warn"`
 }
 
-func run(ctx context.Context) error {
-	databaseURL := cmp.Or(os.Getenv("DATABASE_URL"), localdb.DefaultURL)
-	listener, err := app.Listen(ctx, cmp.Or(os.Getenv("HTTP_ADDR"), "127.0.0.1:8080"))
+func main() {
+	process.Main(func(ctx context.Context) error { return run(ctx, os.Environ(), os.Stdout) })
+}
+
+func run(ctx context.Context, environment []string, output io.Writer) error {
+	config, err := env.ParseAsWithOptions[settings](env.Options{Environment: env.ToMap(environment)})
 	if err != nil {
 		return err
 	}
+	mailbox := &standin.Mailbox{Output: output}
+	options, err := buildOptions(config, mailbox)
+	if err != nil {
+		return err
+	}
+	listener, err := app.Listen(ctx, config.HTTPAddress)
+	if err != nil {
+		return err
+	}
+	defer func() { _ = listener.Close() }()
+	databaseURL := cmp.Or(config.DatabaseURL, localdb.DefaultURL)
 	if err := localdb.CreateIfMissing(ctx, databaseURL); err != nil {
 		return err
 	}
-	pool, err := database.Open(ctx, databaseURL)
-	if err != nil {
+	if options.Pool, err = database.Open(ctx, databaseURL); err != nil {
 		return err
 	}
-	defer pool.Close()
-	directory, err := bank.Load(cmp.Or(os.Getenv("CONTENT_DIR"), "../content"), bank.CheckStructure, bank.CheckReferences)
-	if err != nil {
+	defer options.Pool.Close()
+	if err := seedDatabase(ctx, options, config.ContentDirectory); err != nil {
 		return err
 	}
-	if _, err := content.Publish(ctx, pool, model.PublishRequest{Bank: directory.Bank, DeleteMissing: true}); err != nil {
-		return err
+	replica := app.New(options)
+	replica.Handler = addDevelopmentRoutes(replica.Handler, mailbox)
+	_, _ = fmt.Fprintf(output, "API ready at http://%s\n", listener.Addr())
+	return replica.Run(ctx, listener)
+}
+
+func buildOptions(config settings, mailbox *standin.Mailbox) (options app.Options, err error) {
+	if config.ExhibitDirectory == "" {
+		cacheDirectory, err := os.UserCacheDir()
+		if err != nil {
+			return options, fmt.Errorf("set EXHIBIT_DIR: %w", err)
+		}
+		config.ExhibitDirectory = filepath.Join(cacheDirectory, "pincite", "exhibits")
 	}
-	fmt.Printf("API ready at http://%s\n", listener.Addr())
-	return app.Run(ctx, listener, pool, slog.Default(), cors.New(cors.Options{AllowedMethods: []string{"GET", "HEAD", "POST", "PUT", "DELETE"}, AllowedHeaders: []string{"*"}, ExposedHeaders: []string{"Retry-After", "ETag"}}).Handler)
+	options = app.Options{
+		Mailer:       mailbox,
+		Storage:      exhibit.DiskStorage{Directory: config.ExhibitDirectory},
+		Queue:        standin.NewJobQueue(),
+		Logger:       slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: config.LogLevel})),
+		Now:          time.Now,
+		ClientLimits: app.ClientLimits{CodeCount: maxRequestsPerClient, ReportCount: maxRequestsPerClient},
+	}
+	if config.RedisURL != "" {
+		if options.Queue, err = jobs.NewRedisQueue(config.RedisURL, jobs.DefaultQueueName, options.Logger); err != nil {
+			return options, err
+		}
+	}
+	options.Secret, err = keyedhash.NewSecret(config.JWTSecret)
+	return options, err
+}
+
+// addDevelopmentRoutes adds GET /dev/mail, and CORS for the browser preview.
+func addDevelopmentRoutes(api, mailbox http.Handler) http.Handler {
+	mux := http.NewServeMux()
+	mux.Handle("/", api)
+	mux.Handle("GET /dev/mail", mailbox)
+	return cors.New(cors.Options{
+		AllowedMethods: []string{http.MethodGet, http.MethodHead, http.MethodPost, http.MethodPut, http.MethodDelete},
+		AllowedHeaders: []string{"*"},
+		ExposedHeaders: []string{"Retry-After", "ETag"},
+	}).Handler(mux)
 }

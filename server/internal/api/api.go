@@ -4,12 +4,20 @@ package api
 import (
 	"log/slog"
 	"net/http"
+	"net/netip"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"pincite/server/internal/account"
 	"pincite/server/internal/apperror"
+	"pincite/server/internal/auth"
 	"pincite/server/internal/content"
+	"pincite/server/internal/events"
+	"pincite/server/internal/exhibit"
+	"pincite/server/internal/jobs"
 	"pincite/server/internal/model"
+	"pincite/server/internal/report"
 )
 
 //go:generate go tool oapi-codegen -config oapi-codegen.yaml ../../openapi.yaml
@@ -18,7 +26,16 @@ import (
 type Services struct {
 	Logger       *slog.Logger
 	Pool         *pgxpool.Pool
+	Now          func() time.Time
+	Accounts     *account.Service
+	Auth         *auth.Service
 	ContentCache *content.Cache
+	Exhibits     *exhibit.Service
+	Hub          *events.Hub
+	Jobs         jobs.Queue
+	Reports      *report.Service
+	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
+	TrustedProxies []netip.Prefix
 }
 
 // handlers implements the generated ServerInterface.
@@ -34,8 +51,9 @@ func NewHandler(services Services) http.Handler {
 		h.writeError(w, r, apperror.New(model.ErrorCodeNotFound, "no route matches this method and path"))
 	})
 	return h.observeRequests(HandlerWithOptions(h, StdHTTPServerOptions{
-		BaseRouter:       mux,
-		Middlewares:      []MiddlewareFunc{limitDuration},
+		BaseRouter: mux,
+		// The last middleware runs first.
+		Middlewares:      []MiddlewareFunc{h.requireSession, limitDuration},
 		ErrorHandlerFunc: h.writeParameterError,
 	}))
 }

@@ -9,6 +9,7 @@ import (
 	"strconv"
 	"strings"
 
+	"pincite/server/internal/content"
 	"pincite/server/internal/model"
 )
 
@@ -42,4 +43,12 @@ func (h *handlers) GetContent(w http.ResponseWriter, r *http.Request, params mod
 		return
 	}
 	_, _ = io.Copy(w, reader)
+}
+
+func (h *handlers) PublishContent(w http.ResponseWriter, r *http.Request) {
+	if request, ok := decodeBody[model.PublishRequest](h, w, r, maxPublishBodyBytes); ok {
+		result, err := content.Publish(r.Context(), h.Pool, request)
+		h.ContentCache.Invalidate()
+		h.writeResult(w, r, http.StatusOK, result, err)
+	}
 }

@@ -19,7 +19,7 @@ const (
 )
 
 func isEditorRoute(r *http.Request) bool {
-	return strings.HasPrefix(r.URL.Path, "/editor/")
+	return strings.Contains(r.Pattern, " /editor/")
 }
 
 // observeRequests turns a panic into a 500 and logs each request. It logs the route pattern and

@@ -7,4 +7,3 @@ additional-imports:
     alias: .
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  include-operation-ids: [getHealth, getReadiness, getContent, GetHealth, GetReadiness, GetContent]

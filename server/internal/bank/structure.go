@@ -119,36 +119,3 @@ func checkOptions(item model.ItemSource) error {
 	}
 	return nil
 }
-
-// CheckReferences is the Rule that a complete bank has a set and that every areaId names an area.
-func CheckReferences(source model.Bank) Problems {
-	var problems Problems
-	if len(source.Sets) == 0 {
-		problems.add(DocumentKey{}, "", "the bank has no sets")
-	}
-	for _, document := range ListDocuments(source) {
-		for _, areaID := range listAreaIDs(document.Body) {
-			if !slices.ContainsFunc(source.Areas, func(area model.Area) bool { return area.ID == areaID }) {
-				problems.add(document.Key, "", "areaId %q is not in areas.yaml", areaID)
-			}
-		}
-	}
-	return problems
-}
-
-func listAreaIDs(body any) []string {
-	var areaIDs []string
-	switch body := body.(type) {
-	case model.SetSource:
-		areaIDs = append(areaIDs, body.AreaID)
-	case model.EssayPrompt:
-		areaIDs = append(areaIDs, body.AreaID)
-	case model.ExamFormat:
-		for _, section := range body.Sections {
-			for _, weight := range section.AreaWeights {
-				areaIDs = append(areaIDs, weight.AreaID)
-			}
-		}
-	}
-	return areaIDs
-}

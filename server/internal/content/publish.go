@@ -10,6 +10,7 @@ import (
 	"pincite/server/internal/apperror"
 	"pincite/server/internal/bank"
 	"pincite/server/internal/events"
+	"pincite/server/internal/exhibit"
 	"pincite/server/internal/model"
 )
 
@@ -48,7 +49,16 @@ func planUpdates(ctx context.Context, tx pgx.Tx, request model.PublishRequest) (
 	if !request.DeleteMissing {
 		next = mergeBanks(published, next)
 	}
-	if problems := bank.Check(next, bank.CheckStructure, bank.CheckReferences); len(problems) > 0 {
+	rules := []bank.Rule{bank.CheckStructure, bank.CheckReferences}
+	// A dry run uploads no exhibits.
+	if !request.DryRun {
+		readyIDs, err := exhibit.ListIDs(ctx, tx, model.ExhibitUploadStatusReady)
+		if err != nil {
+			return nil, err
+		}
+		rules = append(rules, bank.NewExhibitRule(readyIDs))
+	}
+	if problems := bank.Check(next, rules...); len(problems) > 0 {
 		return nil, apperror.NewInvalidRequest("%v", problems)
 	}
 	return diffBanks(published, next), nil

@@ -10,6 +10,7 @@ import (
 	"image"
 	"image/color"
 	"net/http"
+	"regexp"
 
 	"github.com/disintegration/imaging"
 )
@@ -23,6 +24,11 @@ const (
 )
 
 const jpegQuality = 85
+
+var idPattern = regexp.MustCompile(`^[0-9a-f]{32}$`)
+
+// IsID reports whether text has the form of an exhibit id.
+func IsID(text string) bool { return idPattern.MatchString(text) }
 
 // ComputeID returns the exhibit id of an uploaded file.
 func ComputeID(data []byte) string {

@@ -1,0 +1,85 @@
+// Package mail sends plain-text mail over SMTP.
+package mail
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+)
+
+const sendTimeout = 10 * time.Second
+
+// Message is a plain-text mail to one recipient.
+type Message struct {
+	To      string
+	Subject string
+	Body    string
+}
+
+// Mailer sends mail. Its errors hold no recipient address, so they are safe to log.
+type Mailer interface {
+	Send(ctx context.Context, message Message) error
+}
+
+// SMTPConfig holds the SMTP_* settings.
+type SMTPConfig struct {
+	Host     string `env:"HOST,notEmpty"`
+	Port     int    `env:"PORT" envDefault:"587"`
+	From     string `env:"FROM,notEmpty"`
+	Username string `env:"USERNAME"`
+	Password string `env:"PASSWORD"`
+	// Security is starttls, tls or none.
+	Security string `env:"SECURITY" envDefault:"starttls"`
+}
+
+// SMTPMailer opens one SMTP connection per message.
+type SMTPMailer struct {
+	client *gomail.Client
+	from   string
+}
+
+// NewSMTPMailer checks config without connecting.
+func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
+	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(sendTimeout)}
+	switch config.Security {
+	case "starttls":
+		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
+	case "tls":
+		options = append(options, gomail.WithSSL())
+	case "none":
+		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+	default:
+		return nil, fmt.Errorf("SMTP_SECURITY is %q: expected starttls, tls or none", config.Security)
+	}
+	if config.Username != "" {
+		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+			gomail.WithUsername(config.Username), gomail.WithPassword(config.Password))
+	}
+	if err := gomail.NewMsg().From(config.From); err != nil {
+		return nil, fmt.Errorf("SMTP_FROM: %w", err)
+	}
+	client, err := gomail.NewClient(config.Host, options...)
+	if err != nil {
+		return nil, fmt.Errorf("configure SMTP client: %w", err)
+	}
+	return &SMTPMailer{client: client, from: config.From}, nil
+}
+
+// Send implements Mailer.
+func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
+	outgoing := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
+	if outgoing.From(m.from) != nil || outgoing.To(message.To) != nil {
+		return errors.New("malformed sender or recipient address")
+	}
+	outgoing.Subject(message.Subject)
+	outgoing.SetBodyString(gomail.TypeTextPlain, message.Body)
+	err := m.client.DialAndSendWithContext(ctx, outgoing)
+	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
+		// The text of a SendError repeats the recipient.
+		return fmt.Errorf("SMTP error %d while %s", sendError.ErrorCode(), sendError.Reason)
+	}
+	return err
+}

@@ -1,0 +1,104 @@
+package progress
+
+import (
+	"encoding/json"
+	"errors"
+	"strings"
+	"unicode/utf8"
+
+	"pincite/server/internal/apperror"
+	"pincite/server/internal/contract"
+	"pincite/server/internal/model"
+)
+
+// MaxBatchSize is the number of records that one upload may hold.
+const MaxBatchSize = 500
+
+// Batch is the validated body of an upload.
+type Batch[T any] struct {
+	Records         []T
+	ResetGeneration int32
+}
+
+// DecodeBatch validates the records in the array named field one by one, so that an
+// invalid_records error can name each record at fault.
+func DecodeBatch[T any](body []byte, field string) (Batch[T], error) {
+	var batch Batch[T]
+	var envelope map[string]json.RawMessage
+	err := json.Unmarshal(body, &envelope)
+	if syntaxError, ok := errors.AsType[*json.SyntaxError](err); ok {
+		return batch, apperror.NewInvalidRequest("malformed JSON: %v", syntaxError)
+	}
+	var rawRecords []json.RawMessage
+	if json.Unmarshal(envelope[field], &rawRecords) != nil || rawRecords == nil {
+		return batch, apperror.NewInvalidRequest("%s: value must be an array", field)
+	}
+	if raw, ok := envelope["resetGeneration"]; ok && (json.Unmarshal(raw, &batch.ResetGeneration) != nil || batch.ResetGeneration < 0) {
+		return batch, apperror.NewInvalidRequest("resetGeneration: value must be a non-negative 32-bit integer")
+	}
+	if len(rawRecords) > MaxBatchSize {
+		return batch, apperror.New(model.ErrorCodeBodyTooLarge, "%s has %d records: the limit is %d", field, len(rawRecords), MaxBatchSize)
+	}
+	var rejectedRecords []model.RejectedRecord
+	for _, raw := range rawRecords {
+		record, err := contract.Decode[T](raw)
+		if err != nil {
+			rejectedRecords = append(rejectedRecords, model.RejectedRecord{ID: readRecordID(raw), Reason: err.Error()})
+		}
+		batch.Records = append(batch.Records, record)
+	}
+	if len(rejectedRecords) > 0 {
+		refusal := apperror.New(model.ErrorCodeInvalidRecords, "%d of %d records are invalid; none was stored", len(rejectedRecords), len(rawRecords))
+		refusal.RejectedRecords = rejectedRecords
+		return Batch[T]{}, refusal
+	}
+	return batch, nil
+}
+
+// readRecordID returns the id of a JSON record, or "" if it has no string id.
+func readRecordID(record []byte) string {
+	var fields struct {
+		ID string `json:"id"`
+	}
+	_ = json.Unmarshal(record, &fields)
+	return fields.ID
+}
+
+// DecodeAttempts is DecodeBatch for the busiest route. A valid batch takes one typed pass;
+// any other body goes through the schema, which alone words the errors.
+func DecodeAttempts(body []byte) (Batch[model.Attempt], error) {
+	if batch, ok := decodeValidAttempts(body); ok {
+		return batch, nil
+	}
+	return DecodeBatch[model.Attempt](body, "attempts")
+}
+
+func decodeValidAttempts(body []byte) (batch Batch[model.Attempt], ok bool) {
+	var request struct {
+		Attempts []struct {
+			model.Attempt
+			// These fields shadow those of Attempt, whose zero values would hide an absent property.
+			ID         string           `json:"id"`
+			Correct    *bool            `json:"correct"`
+			AnsweredAt *model.Timestamp `json:"answeredAt"`
+		} `json:"attempts"`
+		ResetGeneration int32 `json:"resetGeneration"`
+	}
+	if !utf8.Valid(body) || json.Unmarshal(body, &request) != nil ||
+		request.Attempts == nil || len(request.Attempts) > MaxBatchSize || request.ResetGeneration < 0 {
+		return batch, false
+	}
+	maxItemIDLength := int(*contract.LoadDocument().Components.Schemas["Attempt"].Value.Properties["itemId"].Value.MaxLength)
+	batch = Batch[model.Attempt]{Records: make([]model.Attempt, len(request.Attempts)), ResetGeneration: request.ResetGeneration}
+	for index, fields := range request.Attempts {
+		id, err := contract.ParseUUID(fields.ID)
+		if err != nil || fields.Correct == nil || fields.AnsweredAt == nil || !fields.Mode.Valid() ||
+			fields.ItemID == "" || len(fields.ItemID) > maxItemIDLength || strings.ContainsRune(fields.ItemID, 0) {
+			return batch, false
+		}
+		attempt := fields.Attempt
+		attempt.ID, attempt.Correct, attempt.AnsweredAt = id, *fields.Correct, *fields.AnsweredAt
+		batch.Records[index] = attempt
+	}
+	return batch, true
+}

@@ -1,0 +1,1 @@
+DROP TABLE job_runs, item_statistics, reports, exhibits;
