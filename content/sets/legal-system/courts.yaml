@@ -361,3 +361,45 @@ items:
       There are 11 numbered circuits, plus the District of Columbia Circuit and the Federal Circuit.
       Ninety-four is the number of judicial districts.
     authority: 28 U.S.C. § 41
+  - id: legal-system-courts-exhibit-appellate-court
+    kind: mcq
+    prompt: Which court is marked Court X in the exhibit?
+    exhibit:
+      file: federal-courts.png
+      altText: >-
+        A chart of the main routes of review in the federal courts. Arrows lead from the district
+        courts and from Court Y to the regional courts of appeals. Arrows lead from the Court
+        of Federal Claims and the Court of International Trade to Court X. Arrows lead from the
+        regional courts of appeals and from Court X to the U.S. Supreme Court.
+    options:
+      - The Court of Appeals for the D.C. Circuit
+      - The Court of Appeals for the Armed Forces
+      - The Judicial Panel on Multidistrict Litigation
+      - The Court of Appeals for the Federal Circuit
+    answer: The Court of Appeals for the Federal Circuit
+    explanation: >-
+      The Federal Circuit's jurisdiction is nationwide and defined by subject, and it includes
+      appeals from the Court of Federal Claims and the Court of International Trade. The D.C.
+      Circuit also sits in Washington, but it is one of the regional circuits.
+    authority: 28 U.S.C. § 1295(a)(3), (5)
+  - id: legal-system-courts-exhibit-lower-court
+    kind: mcq
+    prompt: Which tribunal belongs in the box marked Court Y in the exhibit?
+    exhibit:
+      file: federal-courts.png
+      altText: >-
+        A chart of the main routes of review in the federal courts. Arrows lead from the district
+        courts and from Court Y to the regional courts of appeals. Arrows lead from the Court
+        of Federal Claims and the Court of International Trade to Court X. Arrows lead from the
+        regional courts of appeals and from Court X to the U.S. Supreme Court.
+    options:
+      - The United States Tax Court
+      - The Court of Appeals for Veterans Claims
+      - The Patent Trial and Appeal Board
+      - The Court of Appeals for the Armed Forces
+    answer: The United States Tax Court
+    explanation: >-
+      Tax Court decisions are reviewed by the regional courts of appeals. Decisions of the veterans
+      court and the patent board go to the Federal Circuit, and those of the armed forces court
+      may be reviewed directly by the Supreme Court.
+    authority: 26 U.S.C. § 7482(a)(1)

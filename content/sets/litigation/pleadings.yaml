@@ -370,3 +370,46 @@ items:
       A party that disputes only part of an allegation must admit the true part and deny the rest.
       Denying it all would not be a good-faith response.
     authority: Fed. R. Civ. P. 8(b)(4)
+  - id: litigation-pleadings-exhibit-caption-omission
+    kind: mcq
+    prompt: >-
+      A paralegal is proofreading the caption in the exhibit before filing. What do the Federal
+      Rules of Civil Procedure require that it lacks?
+    exhibit:
+      file: pleading-caption.png
+      altText: >-
+        A pleading's caption. Its full text, from top to bottom, is: United States District Court,
+        District of Tamarack. Larkspur Bakery, Inc., Plaintiff, versus Stonewheel Mill, Inc.,
+        Defendant and Third-Party Plaintiff, versus Valley Freight, Inc., Third-Party Defendant.
+        Answer to Third-Party Complaint.
+    options:
+      - The assigned judge's name
+      - The case's file number
+      - The date of filing
+      - The basis of jurisdiction
+    answer: The case's file number
+    explanation: >-
+      A caption must give the court's name, a title, a file number and the kind of pleading. Some
+      local rules also call for the judge's name, but the Federal Rules do not.
+    authority: Fed. R. Civ. P. 10(a)
+  - id: litigation-pleadings-exhibit-caption-added-party
+    kind: mcq
+    prompt: Judging from the caption in the exhibit, how did Valley Freight become a party?
+    exhibit:
+      file: pleading-caption.png
+      altText: >-
+        A pleading's caption. Its full text, from top to bottom, is: United States District Court,
+        District of Tamarack. Larkspur Bakery, Inc., Plaintiff, versus Stonewheel Mill, Inc.,
+        Defendant and Third-Party Plaintiff, versus Valley Freight, Inc., Third-Party Defendant.
+        Answer to Third-Party Complaint.
+    options:
+      - It intervened to protect an interest of its own
+      - The bakery joined it in an amended complaint
+      - The mill impleaded it as liable for all or part of the claim
+      - The mill interpleaded it as a rival claimant to a fund
+    answer: The mill impleaded it as liable for all or part of the claim
+    explanation: >-
+      A defendant becomes a third-party plaintiff by impleading a nonparty who may be liable to
+      it for all or part of the plaintiff's claim. Had the bakery added Valley Freight by amendment,
+      the caption would list it as a second defendant.
+    authority: Fed. R. Civ. P. 14(a)(1)

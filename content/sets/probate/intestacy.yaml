@@ -366,3 +366,47 @@ items:
       Each spouse owns half of the community property and may leave that half by will. The survivor's
       half was never his to give.
     authority: Community property law
+  - id: probate-intestacy-exhibit-stirpes-share
+    kind: mcq
+    prompt: >-
+      The decedent in the exhibit left $360,000 "to my descendants, per stirpes." How much does
+      Grandchild 2 receive?
+    exhibit:
+      file: family-tree.png
+      altText: >-
+        A family tree. The decedent had three children. Child A is living and has one child, Grandchild
+        1. Child B died earlier, leaving Grandchild 2 and Grandchild 3. Child C died earlier,
+        leaving Grandchild 4. All four grandchildren are living.
+    options:
+      - $72,000
+      - $60,000
+      - $80,000
+      - $120,000
+    answer: $60,000
+    explanation: >-
+      Each child's line takes one-third, or $120,000, and Child B's two children split that share.
+      Grandchild 2 would receive $80,000 only if the deceased children's shares were pooled, as
+      in distribution per capita at each generation.
+    authority: Uniform Probate Code § 2-709(c)
+  - id: probate-intestacy-exhibit-generation-share
+    kind: mcq
+    prompt: >-
+      The decedent in the exhibit died unmarried and intestate, leaving $900,000. The state distributes
+      per capita at each generation. How much does Grandchild 4 receive?
+    exhibit:
+      file: family-tree.png
+      altText: >-
+        A family tree. The decedent had three children. Child A is living and has one child, Grandchild
+        1. Child B died earlier, leaving Grandchild 2 and Grandchild 3. Child C died earlier,
+        leaving Grandchild 4. All four grandchildren are living.
+    options:
+      - $300,000
+      - $150,000
+      - $200,000
+      - $225,000
+    answer: $200,000
+    explanation: >-
+      Child A takes one-third, and the other $600,000 is pooled and divided equally among the
+      three children of the deceased children. Grandchild 1 takes nothing because Child A is living.
+      Grandchild 4 would take Child C's whole $300,000 under per stirpes distribution.
+    authority: Uniform Probate Code § 2-106(b)

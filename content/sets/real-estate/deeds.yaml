@@ -364,3 +364,89 @@ items:
       An agent can convey land only under written authority, which is normally recorded with the
       deed. An attorney-in-fact need not be a lawyer.
     authority: State conveyancing statutes
+  - id: real-estate-deeds-exhibit-section-number
+    kind: mcq
+    prompt: >-
+      Under the government survey system, what is the number of the section marked X in the exhibit?
+    exhibit:
+      file: township-grid.png
+      altText: >-
+        A standard township drawn as six rows of six unnumbered squares, with north at the top.
+        Two squares in the third row from the top are marked: X is the second from the left, and
+        Y is the sixth from the left.
+    options:
+      - Section 14
+      - Section 17
+      - Section 20
+      - Section 23
+    answer: Section 17
+    explanation: >-
+      Numbering starts with Section 1 in the northeast corner, runs west, and reverses direction
+      in each new row. The third row runs from 13 on the east to 18 on the west, so X is 17. Counting
+      every row from left to right gives 14.
+    authority: 43 U.S.C. § 751
+  - id: real-estate-deeds-exhibit-section-distance
+    kind: mcq
+    prompt: >-
+      A client needs a pipeline easement running due east from the east line of section X to the
+      west line of section Y in the exhibit. About how long will it be?
+    exhibit:
+      file: township-grid.png
+      altText: >-
+        A standard township drawn as six rows of six unnumbered squares, with north at the top.
+        Two squares in the third row from the top are marked: X is the second from the left, and
+        Y is the sixth from the left.
+    options:
+      - 1.5 miles
+      - 18 miles
+      - 3 miles
+      - 4 miles
+    answer: 3 miles
+    explanation: >-
+      A standard section is one mile on each side, and three sections lie between X and Y. Four
+      miles is the distance between their centers, not between their nearest boundaries.
+    authority: 43 U.S.C. § 751
+  - id: real-estate-deeds-exhibit-parcel-description
+    kind: mcq
+    prompt: >-
+      A paralegal is drafting a deed for parcel A in the exhibit. Which description identifies
+      it?
+    exhibit:
+      file: section-quarters.png
+      altText: >-
+        A standard section drawn as four rows of four equal squares, with north at the top and
+        heavy lines dividing it into quarters. Parcel A is the square in the third row from the
+        top and the third column from the left. Parcel B covers the first two squares from the
+        left in the second row from the top.
+    options:
+      - The SE 1/4 of the NW 1/4
+      - The NE 1/4 of the SW 1/4
+      - The SW 1/4 of the SE 1/4
+      - The NW 1/4 of the SE 1/4
+    answer: The NW 1/4 of the SE 1/4
+    explanation: >-
+      A description names the smallest part first. Parcel A is in the section's southeast quarter
+      and fills that quarter's northwest corner. The SE 1/4 of the NW 1/4 reverses the order and
+      describes different land.
+    authority: Public Land Survey System
+  - id: real-estate-deeds-exhibit-parcel-acreage
+    kind: mcq
+    prompt: A client is buying parcel B in the exhibit at $5,000 an acre. What is the price?
+    exhibit:
+      file: section-quarters.png
+      altText: >-
+        A standard section drawn as four rows of four equal squares, with north at the top and
+        heavy lines dividing it into quarters. Parcel A is the square in the third row from the
+        top and the third column from the left. Parcel B covers the first two squares from the
+        left in the second row from the top.
+    options:
+      - $400,000
+      - $200,000
+      - $800,000
+      - $1,600,000
+    answer: $400,000
+    explanation: >-
+      A standard section has 640 acres, so a quarter has 160. Parcel B is half of a quarter, or
+      80 acres, and costs $400,000. A price of $200,000 would buy only a 40-acre quarter of a
+      quarter.
+    authority: Public Land Survey System
