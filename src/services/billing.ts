@@ -1,0 +1,30 @@
+export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending' | 'failed';
+
+export type Ownership = 'owned' | 'notOwned';
+
+export interface Product {
+  /** Localized by the store, for example "$19.99". */
+  price: string;
+}
+
+/** Thrown by a `Billing` that has no store behind it. */
+export class StoreUnavailableError extends Error {}
+
+/** The one-time premium purchase. A method rejects when the store gives no answer. */
+export interface Billing {
+  getProduct(): Promise<Product>;
+  purchase(): Promise<PurchaseOutcome>;
+  restore(): Promise<Ownership>;
+  currentEntitlement(): Promise<Ownership>;
+}
+
+function rejectWithoutStore(): Promise<never> {
+  return Promise.reject(new StoreUnavailableError('No store adapter is connected to Billing'));
+}
+
+export const disconnectedBilling: Billing = {
+  getProduct: rejectWithoutStore,
+  purchase: rejectWithoutStore,
+  restore: rejectWithoutStore,
+  currentEntitlement: rejectWithoutStore,
+};

@@ -1,0 +1,5 @@
+import type { CoreRuntime } from './coreRuntime';
+
+export async function loadAccountRuntime(_core: CoreRuntime) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CoreRuntime } from './coreRuntime';
+
+export async function loadSupportRuntime(_core: CoreRuntime) {
+  return {};
+}
