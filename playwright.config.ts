@@ -9,6 +9,7 @@ process.env.E2E_RUN_ID ??= String(process.pid);
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   globalSetup: './e2e/support/globalSetup.ts',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,

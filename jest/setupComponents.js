@@ -7,3 +7,4 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => {}) }));

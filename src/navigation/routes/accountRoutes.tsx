@@ -1,0 +1,3 @@
+export type AccountParamList = { SignIn: undefined };
+
+export const accountRoutes = <></>;

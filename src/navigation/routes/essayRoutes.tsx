@@ -1,0 +1,3 @@
+export type EssayParamList = { Essays: undefined };
+
+export const essayRoutes = <></>;

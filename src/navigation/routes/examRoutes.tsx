@@ -1,0 +1,3 @@
+export type ExamParamList = { ExamBuilder: undefined };
+
+export const examRoutes = <></>;

@@ -1,0 +1,3 @@
+export type InsightParamList = { Search: undefined };
+
+export const insightRoutes = <></>;

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Badge } from '../../../components/atoms/Badge';
+import { Row } from '../../../components/atoms/Layout';
+import { TapGuard } from '../../../components/atoms/TapGuard';
+import { Text } from '../../../components/atoms/Text';
+import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
+import { Screen } from '../../../components/templates/Screen';
+import type { Item } from '../../../domain/types';
+import { formatClock } from '../../../i18n/format';
+import { spacing } from '../../../theme';
+import type { RoundProps } from '../types';
+import { type Column, MatchTile } from './MatchTile';
+import { getElapsedSeconds, Stopwatch } from './Stopwatch';
+import { useMatchingGame } from './useMatchingGame';
+
+/** Below this width, in points of unscaled text, two columns would split words. */
+const MIN_TWO_COLUMN_WIDTH = 260;
+
+export function MatchingRound({ items, onFinish }: RoundProps) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const [startedAt] = useState(() => performance.now());
+  const { board, selectTile, getTileState } = useMatchingGame(items, (finalBoard) =>
+    onFinish({
+      missedItems: finalBoard.missedTerms,
+      figures: [
+        { label: t('practice.summary.time'), value: formatClock(getElapsedSeconds(startedAt)) },
+        { label: t('practice.summary.errors'), value: finalBoard.errorCount },
+        { label: t('practice.summary.pairs'), value: items.length },
+      ],
+    }),
+  );
+
+  const renderTile = (column: Column, item: Item) => (
+    <MatchTile
+      key={`${column}-${item.id}`}
+      column={column}
+      text={column === 'term' ? item.prompt : item.answer}
+      state={getTileState(column, item)}
+      onPress={() => selectTile(column, item)}
+    />
+  );
+  const termTiles = board.terms.map((item) => renderTile('term', item));
+  const definitionTiles = board.definitions.map((item) => renderTile('definition', item));
+  const rows =
+    width / fontScale >= MIN_TWO_COLUMN_WIDTH
+      ? termTiles.map((tile, index) => [tile, definitionTiles[index]])
+      : [...termTiles, ...definitionTiles];
+
+  const header = (
+    <>
+      <ScreenHeader title={t('setDetail.modes.match.title')} leaveAction="close" />
+      <Row isSpread isWrapping>
+        <Stopwatch startedAt={startedAt} />
+        <Text variant="caption" color="textMuted">
+          {t('practice.matching.matched', { part: board.matchedTerms.length, total: items.length })}
+        </Text>
+        <Badge
+          size="large"
+          tone={board.errorCount > 0 ? 'error' : 'neutral'}
+          label={t('practice.matching.errors', { count: board.errorCount })}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen header={header}>
+      <TapGuard style={styles.board}>
+        {rows.map((tiles, index) => (
+          <View key={index} style={styles.row}>
+            {tiles}
+          </View>
+        ))}
+      </TapGuard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flexGrow: 1, gap: spacing.sm + 2 },
+  row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm + 2 },
+});

@@ -1,0 +1,6 @@
+import { ScreenHeader } from '../../components/molecules/ScreenHeader';
+import { Screen } from '../../components/templates/Screen';
+
+export function ReportScreen() {
+  return <Screen header={<ScreenHeader leaveAction="close" />}>{null}</Screen>;
+}

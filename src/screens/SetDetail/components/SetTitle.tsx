@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components/atoms/Badge';
+import { Row, Stack } from '../../../components/atoms/Layout';
+import { Text } from '../../../components/atoms/Text';
+import { getSetItems } from '../../../domain/catalog';
+import { countDaysBetween, toLocalDate } from '../../../domain/dates';
+import type { StudySet } from '../../../domain/types';
+import { useCatalog } from '../../../hooks/useStores';
+import { useToday } from '../../../hooks/useToday';
+import { formatShortDate, joinDetails } from '../../../i18n/format';
+
+export function SetTitle({
+  set,
+  lastAnsweredAt,
+}: {
+  set: StudySet;
+  lastAnsweredAt: number | null;
+}) {
+  const { t } = useTranslation();
+  const catalog = useCatalog();
+  const today = useToday();
+  const area = catalog.areasById.get(set.areaId);
+  const items = getSetItems(catalog, set.id);
+  const termCount = items.filter((item) => item.kind === 'term').length;
+
+  function describeLastStudied(): string {
+    if (lastAnsweredAt === null) return t('setDetail.notStudied');
+    const date = toLocalDate(lastAnsweredAt);
+    const daysAgo = countDaysBetween(date, today);
+    if (daysAgo <= 0) return t('setDetail.studiedToday');
+    if (daysAgo === 1) return t('setDetail.studiedYesterday');
+    return t('setDetail.studiedOn', { date: formatShortDate(date) });
+  }
+
+  return (
+    <Stack gap="xs">
+      {area && (
+        <Row>
+          <Badge label={area.shortName} />
+        </Row>
+      )}
+      <Text role="heading" variant="title">
+        {set.title}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {joinDetails(
+          t('common.terms', { count: termCount }),
+          t('common.questions', { count: items.length - termCount }),
+          describeLastStudied(),
+        )}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,3 @@
+export function DailyPlanCard() {
+  return null;
+}
