@@ -347,7 +347,9 @@ items:
     authority: Fed. R. Civ. P. 34(a)(2)
   - id: litigation-discovery-subpoena-distance
     kind: mcq
-    prompt: How far may a federal subpoena require a nonparty to travel for a deposition?
+    prompt: >-
+      How far may a federal subpoena require a nonparty, who is not a party's officer, to travel
+      for a deposition?
     options:
       - Up to 100 miles from the courthouse where the action is pending
       - >-

@@ -335,9 +335,9 @@ items:
     options:
       - Substitute the child's parents as the liable parties
       - Dismiss the case for lack of jurisdiction
-      - Appoint a guardian ad litem or issue another protective order
+      - Appoint a guardian ad litem or issue another appropriate order
       - Stay the case until the child reaches the age of majority
-    answer: Appoint a guardian ad litem or issue another protective order
+    answer: Appoint a guardian ad litem or issue another appropriate order
     explanation: >-
       The court must protect an unrepresented minor, usually by appointing a guardian ad litem.
       The representative acts for the child and does not take on the child's liability.

@@ -102,7 +102,7 @@ items:
     answer: false
     explanation: >-
       Pleadings are limited to complaints, answers and a court-ordered reply. A motion is a request
-      for an order, although it is often loosely filed with the pleadings.
+      for an order, although law offices often loosely call it a pleading.
     authority: Fed. R. Civ. P. 7
   - id: litigation-pleadings-attached-contract
     kind: tf
