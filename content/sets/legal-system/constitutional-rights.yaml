@@ -277,18 +277,19 @@ items:
   - id: legal-system-constitutional-rights-annoying-conduct
     kind: mcq
     prompt: >-
-      An ordinance makes it a crime to behave in an "annoying" way on a sidewalk and defines nothing.
-      What is the best constitutional objection?
+      To stop annoying solicitations, a public airport bans all expressive activity of any kind,
+      by anyone, in its terminal. What is the best First Amendment objection?
     options:
-      - It is an ex post facto law
-      - It is void for vagueness
-      - It is a taking without compensation
-      - It is a bill of attainder
-    answer: It is void for vagueness
+      - The ban is content-based
+      - The ban is overbroad
+      - The ban discriminates by viewpoint
+      - The ban compels speech
+    answer: The ban is overbroad
     explanation: >-
-      Due process requires that a law give ordinary people fair notice of what is forbidden. It
-      is not a bill of attainder, because it singles out no one for punishment.
-    authority: Coates v. City of Cincinnati, 402 U.S. 611 (1971)
+      A law is invalid on its face if it forbids a substantial amount of protected speech compared
+      with its legitimate reach. This ban is not content-based, because it applies whatever the
+      subject or message.
+    authority: Board of Airport Commissioners v. Jews for Jesus, Inc., 482 U.S. 569 (1987)
   - id: legal-system-constitutional-rights-civil-rights-suit
     kind: mcq
     prompt: >-

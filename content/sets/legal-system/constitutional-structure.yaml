@@ -73,7 +73,7 @@ items:
     answer: >-
       The respect that one jurisdiction voluntarily gives to the laws and rulings of another.
     explanation: It is the traditional basis for recognizing a foreign country's judgment.
-    authority: Hilton v. Guyot, 159 U.S. 113 (1895)
+    authority: Doctrine of comity
   - id: legal-system-constitutional-structure-bicameralism
     kind: term
     prompt: Bicameralism
@@ -154,14 +154,14 @@ items:
     kind: mcq
     prompt: Which federal law is most likely to exceed the commerce power?
     options:
-      - A ban on local noneconomic conduct with no interstate link
+      - A ban on merely possessing any gun near a local school
       - A ban on discrimination by motels that serve travelers
       - A minimum wage for workers who make goods for shipment to other states
       - A safety standard for trucks used on interstate highways
-    answer: A ban on local noneconomic conduct with no interstate link
+    answer: A ban on merely possessing any gun near a local school
     explanation: >-
-      The Supreme Court struck down a ban on guns near schools because the conduct was not economic
-      and had no required tie to commerce. A motel is local but serves interstate travel.
+      The Supreme Court struck down such a gun ban because the conduct was not economic and had
+      no required tie to commerce. A motel is local but serves interstate travel.
     authority: United States v. Lopez, 514 U.S. 549 (1995)
   - id: legal-system-constitutional-structure-protecting-local-sellers
     kind: mcq
@@ -315,17 +315,19 @@ items:
   - id: legal-system-constitutional-structure-retroactive-crime
     kind: mcq
     prompt: >-
-      A legislature passes a law in June that makes conduct committed the previous January a crime.
-      Which constitutional ban does it violate?
+      A legislature passes a law declaring that three named people committed embezzlement, which
+      has long been a crime, and imposing the existing penalty on them. Which constitutional ban
+      does it violate?
     options:
-      - The ban on suspending habeas corpus
-      - The ban on double jeopardy
-      - The ban on bills of attainder
       - The ban on ex post facto laws
-    answer: The ban on ex post facto laws
+      - The ban on double jeopardy
+      - The ban on suspending habeas corpus
+      - The ban on bills of attainder
+    answer: The ban on bills of attainder
     explanation: >-
-      Neither Congress nor a state may criminalize conduct after the fact. A bill of attainder
-      is a law that punishes identified people without a trial.
+      Neither Congress nor a state may single out people for punishment by legislation, in place
+      of a trial. An ex post facto law makes past conduct criminal or increases its penalty, and
+      this law does neither.
     authority: U.S. Const. art. I, §§ 9, 10
   - id: legal-system-constitutional-structure-subpoena-to-president
     kind: mcq

@@ -138,8 +138,8 @@ items:
   - id: legal-system-personal-jurisdiction-visiting-driver
     kind: mcq
     prompt: >-
-      A Nevada driver on her only trip to Utah injures a pedestrian there and goes home. May a
-      Utah court hear the pedestrian's suit against her?
+      A Nevada driver on her only trip to Utah injures a pedestrian there and goes home. Utah's
+      long-arm statute covers the claim. May a Utah court hear the pedestrian's suit against her?
     options:
       - Yes, because the claim arises from her conduct in Utah
       - No, because she must be sued where she lives
@@ -147,9 +147,9 @@ items:
       - No, because a single visit cannot be a sufficient contact
     answer: Yes, because the claim arises from her conduct in Utah
     explanation: >-
-      One purposeful act in a state supports specific jurisdiction over a claim arising from it.
-      A long-arm statute allows service outside the state.
-    authority: Hess v. Pawloski, 274 U.S. 352 (1927)
+      One purposeful act in a state can support specific jurisdiction over a claim arising from
+      it. Continuous contacts matter only when the claim is unrelated to the state.
+    authority: International Shoe Co. v. Washington, 326 U.S. 310 (1945)
   - id: legal-system-personal-jurisdiction-at-home
     kind: mcq
     prompt: >-

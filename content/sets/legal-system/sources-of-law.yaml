@@ -10,8 +10,8 @@ keyRules:
     A constitution prevails over a statute, and a valid statute prevails over a regulation or
     the common law.
   - >-
-    A federal bill becomes law when both houses pass the same text and the President signs it
-    or a veto is overridden.
+    A federal bill becomes law when both houses pass the same text and the President signs it,
+    lets it take effect unsigned or has a veto overridden.
   - >-
     Civil cases enforce private rights and duties; criminal cases are brought by the government
     to punish offenses.
@@ -114,14 +114,12 @@ items:
     authority: Erie Railroad Co. v. Tompkins, 304 U.S. 64 (1938)
   - id: legal-system-sources-of-law-expired-bill
     kind: tf
-    prompt: >-
-      A bill that has not passed both houses by the end of a two-year Congress must be introduced
-      again to be considered.
+    prompt: A federal bill that dies by pocket veto cannot be saved by an override vote.
     answer: true
     explanation: >-
-      Pending bills die when a Congress ends. They do carry over from its first session to its
-      second.
-    authority: Congressional practice
+      A pocket-vetoed bill is not returned to Congress, so there is nothing to override. Congress
+      must pass the measure again as a new bill.
+    authority: U.S. Const. art. I, § 7
   - id: legal-system-sources-of-law-line-item-veto
     kind: tf
     prompt: >-
@@ -163,18 +161,18 @@ items:
   - id: legal-system-sources-of-law-one-act-two-cases
     kind: mcq
     prompt: >-
-      A driver is acquitted of criminal charges after a crash. May an injured pedestrian still
-      sue the driver for damages?
+      A drunk driver is prosecuted by the state and also sued by the pedestrian whom he hit. Which
+      result can come only from the criminal case?
     options:
-      - Yes, because a victim may appeal an acquittal in civil court
-      - Yes, because a civil case is separate and has a lower burden of proof
-      - No, because the acquittal proves that the driver was not at fault
-      - No, because a second case would be double jeopardy
-    answer: Yes, because a civil case is separate and has a lower burden of proof
+      - An order that the driver pay the pedestrian's medical bills
+      - An order placing the driver under the supervision of a probation officer
+      - An order to pay money as punishment for the conduct
+      - A jury's decision that the driver was intoxicated
+    answer: An order placing the driver under the supervision of a probation officer
     explanation: >-
-      One act can be both a crime and a tort. An acquittal means only that guilt was not proved
-      beyond a reasonable doubt, and double jeopardy does not apply to a private suit.
-    authority: Common law, majority rule
+      Probation and imprisonment are criminal sentences. A civil case can also punish, through
+      punitive damages, and either case can repay the victim, through damages or restitution.
+    authority: Standard legal classification
   - id: legal-system-sources-of-law-civil-matter
     kind: mcq
     prompt: Which proceeding is a civil case?

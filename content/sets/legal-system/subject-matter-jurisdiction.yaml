@@ -13,8 +13,8 @@ keyRules:
     Diversity jurisdiction requires that no plaintiff share a state with any defendant and that
     more than $75,000 be in controversy.
   - >-
-    A defendant may remove a state case that could have been filed in federal court, generally
-    within 30 days.
+    A defendant generally has 30 days to remove a state case that could have been filed in federal
+    court, but a home-state defendant may not remove on diversity alone.
   - >-
     In a diversity case, a federal court applies state substantive law and federal procedure.
 items:
@@ -123,12 +123,13 @@ items:
   - id: legal-system-subject-matter-jurisdiction-divorce
     kind: tf
     prompt: >-
-      A federal court will not grant a divorce even when the spouses are citizens of different
-      states.
+      A federal court with diversity jurisdiction may hear a tort claim for damages between former
+      spouses.
     answer: true
     explanation: >-
-      The domestic relations exception leaves divorce, alimony and custody decrees to the state
-      courts.
+      The domestic relations exception is narrow. It keeps federal courts from issuing divorce,
+      alimony and custody decrees, but it does not bar an ordinary damages suit between family
+      members.
     authority: Ankenbrandt v. Richards, 504 U.S. 689 (1992)
   - id: legal-system-subject-matter-jurisdiction-exact-amount
     kind: mcq
@@ -250,7 +251,8 @@ items:
     answer: No, because the federal issue must be part of the plaintiff's own claim
     explanation: >-
       Under the well-pleaded complaint rule, a federal defense does not create jurisdiction, whether
-      it is predicted or actually raised.
+      it is predicted or actually raised. The parties' shared citizenship rules out diversity
+      jurisdiction but has no bearing on a federal question.
     authority: Louisville & Nashville Railroad Co. v. Mottley, 211 U.S. 149 (1908)
   - id: legal-system-subject-matter-jurisdiction-federal-only-claim
     kind: mcq
