@@ -180,7 +180,8 @@ items:
     answer: An administrative warrant
     explanation: >-
       The Fourth Amendment protects business premises, but a warrant may rest on a neutral inspection
-      plan. Warrantless inspection is confined to closely regulated industries.
+      plan. Absent consent or an emergency, warrantless inspection is confined to closely regulated
+      industries.
     authority: Marshall v. Barlow's, Inc., 436 U.S. 307 (1978)
   - id: administrative-law-adjudication-corporate-records
     kind: mcq
@@ -361,7 +362,7 @@ items:
     explanation: >-
       The steps are the initial determination, reconsideration, a hearing and the Appeals Council.
       A district court action comes only after that.
-    authority: 20 C.F.R. § 404.900(a)
+    authority: 20 C.F.R. § 404.900
   - id: administrative-law-adjudication-hearing-notice
     kind: mcq
     prompt: >-

@@ -40,8 +40,8 @@ items:
     kind: term
     prompt: Executive agency
     answer: >-
-      A government body, often within a cabinet department, whose single head answers directly
-      to the President.
+      A government body, often within a cabinet department, run by a single head under the President's
+      direction.
     explanation: The Food and Drug Administration, within Health and Human Services, is an example.
     authority: Administrative law doctrine
   - id: administrative-law-agencies-independent-agency
@@ -343,18 +343,19 @@ items:
   - id: administrative-law-agencies-postal-truck
     kind: mcq
     prompt: >-
-      A client was injured by a negligently driven Postal Service truck. What must be done before
-      suing the United States under the Federal Tort Claims Act?
+      A client presented a timely Federal Tort Claims Act claim to the Postal Service seven months
+      ago. The agency has neither paid nor denied it. What may the client do now?
     options:
-      - Present a written claim to the agency within two years
-      - File a notice in the Court of Federal Claims within one year
-      - Obtain a judgment against the driver personally
-      - Get the Attorney General's consent to the suit
-    answer: Present a written claim to the agency within two years
+      - Treat the claim as denied and sue in federal district court
+      - Treat the claim as admitted and collect the amount that it demanded
+      - Sue in the Court of Federal Claims
+      - Nothing, until the agency issues a written denial
+    answer: Treat the claim as denied and sue in federal district court
     explanation: >-
-      The claim must go first to the responsible agency, and suit may follow a denial or six months
-      of silence. The act itself gives the government's consent to be sued.
-    authority: 28 U.S.C. §§ 2401(b), 2675(a)
+      After six months without a decision, the claimant may treat the silence as a final denial
+      and sue. These suits belong in district court, and the Court of Federal Claims does not
+      hear tort cases.
+    authority: 28 U.S.C. §§ 1346(b)(1), 2675(a)
   - id: administrative-law-agencies-congressional-control
     kind: mcq
     prompt: >-
