@@ -144,7 +144,7 @@ items:
     explanation: >-
       It is enough to know the essential nature of the plan and agree to join it. A member need
       not know every participant or detail.
-    authority: Blumenthal v. United States, 332 U.S. 539 (1947)
+    authority: Common law, majority rule
   - id: criminal-law-inchoate-and-defenses-empty-pocket
     kind: mcq
     prompt: >-

@@ -85,7 +85,7 @@ items:
       Obtaining property by threatening future harm, such as injury, accusation or exposure of
       a secret.
     explanation: When the threat is exposure, it is often called blackmail.
-    authority: Model Penal Code § 223.4
+    authority: Model Penal Code, theft by extortion
   - id: criminal-law-offenses-kidnapping
     kind: term
     prompt: Kidnapping
@@ -93,7 +93,7 @@ items:
       Unlawfully seizing and moving or secretly confining a person, often for ransom or to aid
       another crime.
     explanation: The movement or concealment makes it more serious than simple unlawful restraint.
-    authority: Model Penal Code § 212.1
+    authority: Model Penal Code, kidnapping
   - id: criminal-law-offenses-homicide-lawful
     kind: tf
     prompt: A homicide can be lawful.
@@ -158,8 +158,8 @@ items:
   - id: criminal-law-offenses-cabin-shelter
     kind: mcq
     prompt: >-
-      A hiker breaks into a cabin only to sleep. The next morning he notices a watch, decides
-      to steal it and leaves. Why is this not common-law burglary?
+      A hiker breaks into someone's cabin home at night, meaning only to sleep. The next morning
+      he notices a watch, decides to steal it and leaves with it. Why is this not common-law burglary?
     options:
       - He had no intent to commit a felony when he entered
       - The owner was away at the time
@@ -185,7 +185,7 @@ items:
       The offense is taking control of stolen goods with knowledge that they are stolen and intent
       to deprive the owner. She is not an accomplice to the theft, which was over before she became
       involved.
-    authority: Model Penal Code § 223.6
+    authority: Model Penal Code, receiving stolen property
   - id: criminal-law-offenses-month-later
     kind: mcq
     prompt: >-
@@ -222,11 +222,11 @@ items:
       A student takes a neighbor's bicycle without asking, meaning to return it unharmed in an
       hour, and does so. Is this common-law larceny?
     options:
-      - No, the bicycle was left outdoors
-      - Yes, he moved it from its place
-      - No, he meant to return it
+      - No, giving it back undid the crime
+      - Yes, he took it and carried it away
+      - No, he lacked the intent needed
       - Yes, he lacked the owner's consent
-    answer: No, he meant to return it
+    answer: No, he lacked the intent needed
     explanation: >-
       Larceny requires an intent to deprive the owner permanently. A taking without consent is
       necessary but not sufficient, though a statute may punish unauthorized use.

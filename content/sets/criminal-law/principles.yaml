@@ -99,12 +99,13 @@ items:
   - id: criminal-law-principles-victim-control
     kind: tf
     prompt: >-
-      A prosecutor may continue a criminal case even after the victim asks to drop the charges.
+      The victim of a federal crime has a right to be reasonably heard at a public sentencing
+      hearing.
     answer: true
     explanation: >-
-      A crime is a wrong against the public, and the government is the party that prosecutes.
-      The victim's wishes may influence the decision but do not control it.
-    authority: Prosecutorial discretion
+      A federal statute lets victims be heard on release, pleas and sentencing. The victim is
+      still not a party and does not control the prosecution.
+    authority: 18 U.S.C. § 3771(a)(4)
   - id: criminal-law-principles-federal-common-law
     kind: tf
     prompt: >-
@@ -203,7 +204,7 @@ items:
       mental state as to injuring a camper?
     options:
       - Purposeful
-      - Knowing to a certainty
+      - Knowing
       - Negligent
       - Reckless
     answer: Reckless
@@ -309,7 +310,7 @@ items:
       old enemy, the driver is delighted. Why is this not murder?
     options:
       - A car cannot be a deadly weapon
-      - The victim's identity was unknown to the police at the time
+      - Murder requires a plan that was formed well in advance
       - The guilty mind did not accompany the act
       - The driver had no motive to kill
     answer: The guilty mind did not accompany the act

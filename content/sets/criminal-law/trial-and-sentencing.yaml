@@ -43,7 +43,7 @@ items:
       unjust.
     explanation: >-
       The verdict stands, but federal defendants have no right to an instruction inviting it.
-    authority: Sparf v. United States, 156 U.S. 51 (1895)
+    authority: Federal criminal jury practice
   - id: criminal-law-trial-and-sentencing-allocution
     kind: term
     prompt: Allocution
@@ -169,7 +169,7 @@ items:
       A witness gave the police a formal statement accusing the defendant, then died of natural
       causes before trial. The defense never had a chance to question her. What bars the statement?
     options:
-      - The Due Process Clause
+      - The Compulsory Process Clause
       - The best evidence rule
       - The exclusionary rule
       - The Confrontation Clause
@@ -182,8 +182,8 @@ items:
   - id: criminal-law-trial-and-sentencing-prosecution-rests
     kind: mcq
     prompt: >-
-      The government rests its federal case without any evidence of one element. What should the
-      defense make?
+      The government rests its federal case without any evidence of one element. What is the proper
+      defense motion?
     options:
       - A motion to suppress
       - A motion for a judgment of acquittal
@@ -237,7 +237,7 @@ items:
     explanation: >-
       Jeopardy attaches once the jury is empaneled and sworn. The swearing of the first witness
       is the point used in a bench trial.
-    authority: Crist v. Bretz, 437 U.S. 28 (1978)
+    authority: U.S. Const. amend. V; Double jeopardy doctrine
   - id: criminal-law-trial-and-sentencing-two-terms
     kind: mcq
     prompt: >-
