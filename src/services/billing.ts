@@ -10,6 +10,13 @@ export interface Product {
 /** Thrown by a `Billing` that has no store behind it. */
 export class StoreUnavailableError extends Error {}
 
+export type BillingFailure = 'noStore' | 'unreachable';
+
+/** Classifies the rejection of a `Billing` method. */
+export function getBillingFailure(error: unknown): BillingFailure {
+  return error instanceof StoreUnavailableError ? 'noStore' : 'unreachable';
+}
+
 /** The one-time premium purchase. A method rejects when the store gives no answer. */
 export interface Billing {
   getProduct(): Promise<Product>;

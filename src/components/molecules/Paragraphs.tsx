@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { Stack } from '../atoms/Layout';
+import { Text } from '../atoms/Text';
+
+/** Long text for reading, split at its blank lines so that a screen reader can step through it. */
+export function Paragraphs({ text }: { text: string }) {
+  const paragraphs = text.trim().split(/\n\s*\n/);
+  return (
+    <Stack>
+      {paragraphs.map((paragraph, index) => (
+        <Text key={index} selectable variant="option" style={styles.paragraph}>
+          {paragraph}
+        </Text>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ paragraph: { lineHeight: 24 } });
