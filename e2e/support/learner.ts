@@ -46,7 +46,7 @@ export async function openSet(page: Page, title = FREE_SET.title): Promise<void>
 }
 
 export async function startMode(page: Page, modeTitle: string): Promise<void> {
-  await page.getByRole('button', { name: new RegExp(`^${modeTitle}`) }).click();
+  await page.getByRole('button', { name: new RegExp(`^${modeTitle} `) }).click();
 }
 
 /** The item whose prompt a quiz or an exam is showing. */

@@ -48,13 +48,17 @@ export function cloneSummary(summary: ProgressSummary): ProgressSummary {
   };
 }
 
+/** Breaks a tie of timestamps by id, so that the order of insertion does not matter. */
 function insertInOrder<Value>(
   values: Value[],
   value: Value,
-  getTimestamp: (value: Value) => number,
+  getSortKey: (value: Value) => [timestamp: number, id: string],
 ): void {
+  const [timestamp, id] = getSortKey(value);
+  const isLater = ([otherTimestamp, otherId]: [number, string]) =>
+    otherTimestamp === timestamp ? otherId > id : otherTimestamp > timestamp;
   let index = values.length;
-  while (index > 0 && getTimestamp(values[index - 1] as Value) > getTimestamp(value)) index -= 1;
+  while (index > 0 && isLater(getSortKey(values[index - 1] as Value))) index -= 1;
   values.splice(index, 0, value);
 }
 
@@ -65,7 +69,10 @@ function addAttempt(summary: ProgressSummary, attempt: Attempt, answeredAt: numb
     stats.seen === 0 || answeredAt - stats.lastAnsweredAt >= UNREHEARSED_AFTER_MS;
   if (isUnrehearsed && (mode === 'mcq' || mode === 'exam')) {
     const answers = summary.unrehearsedAnswers;
-    insertInOrder(answers, { itemId, correct, answeredAt }, (answer) => answer.answeredAt);
+    insertInOrder(answers, { itemId, correct, answeredAt }, (answer) => [
+      answer.answeredAt,
+      answer.itemId,
+    ]);
     if (answers.length > MAX_UNREHEARSED_ANSWERS) answers.shift();
   }
   summary.statsByItemId.set(itemId, applyAnswer(stats, correct, answeredAt));
@@ -91,8 +98,14 @@ export function addRecord(summary: ProgressSummary, record: ProgressRecord): voi
       return;
     }
     case 'exam':
-      return insertInOrder(summary.exams, record.data, (exam) => Date.parse(exam.endedAt));
+      return insertInOrder(summary.exams, record.data, (exam) => [
+        Date.parse(exam.endedAt),
+        exam.id,
+      ]);
     case 'essay':
-      return insertInOrder(summary.essays, record.data, (essay) => Date.parse(essay.submittedAt));
+      return insertInOrder(summary.essays, record.data, (essay) => [
+        Date.parse(essay.submittedAt),
+        essay.id,
+      ]);
   }
 }
