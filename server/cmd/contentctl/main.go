@@ -2,19 +2,35 @@
 package main
 
 import (
-	"fmt"
+	"cmp"
+	"context"
 	"os"
 
-	"pincite/server/internal/bank"
+	"github.com/spf13/cobra"
+
+	"pincite/server/internal/process"
 )
 
+const defaultServerURL = "http://127.0.0.1:8080"
+
 func main() {
-	if len(os.Args) != 3 || os.Args[1] != "validate" {
-		fmt.Fprintln(os.Stderr, "usage: contentctl validate <directory>")
-		os.Exit(2)
+	process.Main(func(ctx context.Context) error { return newRootCommand().ExecuteContext(ctx) })
+}
+
+func newRootCommand() *cobra.Command {
+	root := &cobra.Command{
+		Use:           "contentctl",
+		Short:         "Check, import and publish Pincite content, and read learners' reports",
+		SilenceUsage:  true,
+		SilenceErrors: true,
 	}
-	if _, err := bank.Load(os.Args[2], bank.CheckStructure, bank.CheckReferences); err != nil {
-		fmt.Fprintln(os.Stderr, err)
-		os.Exit(1)
-	}
+	root.SetOut(os.Stdout)
+	server := &serverConnection{}
+	root.PersistentFlags().StringVar(&server.url, "server", cmp.Or(os.Getenv("PINCITE_API_URL"), defaultServerURL),
+		"address of the API (or set PINCITE_API_URL)")
+	root.AddCommand(
+		newValidateCommand(), newImportCommand(), newLoginCommand(server), newLogoutCommand(server), newPublishCommand(server),
+		newListReportsCommand(server), newResolveReportCommand(server), newAnalyzeItemsCommand(server),
+	)
+	return root
 }

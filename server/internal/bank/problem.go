@@ -51,6 +51,9 @@ func (p *Problems) add(document DocumentKey, itemID, format string, arguments ..
 // Rule returns the problems that it finds in a bank.
 type Rule func(model.Bank) Problems
 
+// AllRules are the rules of a complete bank. Publishing needs only the first two.
+var AllRules = []Rule{CheckStructure, CheckReferences, CheckWording, CheckDuplicates, CheckBalance}
+
 // Check applies rules to source and returns their Problems, or nil if there are none.
 func Check(source model.Bank, rules ...Rule) Problems {
 	var problems Problems
