@@ -84,6 +84,9 @@ func DescribeConnectError(err error) error {
 
 // IsUnavailable reports whether err is a connection failure, shutdown or timeout, which a retry can outlast.
 func IsUnavailable(err error) bool {
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+		return true
+	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		// Connection exception, insufficient resources and operator intervention.
 		class := pgError.Code[:2]

@@ -46,7 +46,9 @@ func decodeText(data []byte, encodingName string) (string, error) {
 		return "", fmt.Errorf(`line %d is not %s text: save the sheet as "CSV UTF-8", or pass --encoding (Excel's plain CSV is windows-1252)`,
 			getLine(index), encodingName)
 	}
-	isUnprintable := func(character rune) bool { return unicode.IsControl(character) && character != '\n' && character != '\t' }
+	isUnprintable := func(character rune) bool {
+		return unicode.IsControl(character) && character != '\n' && character != '\t'
+	}
 	if index := strings.IndexFunc(text, isUnprintable); index >= 0 {
 		character, _ := utf8.DecodeRuneInString(text[index:])
 		return "", fmt.Errorf(`line %d holds the control character %U: remove it, or save the sheet as "CSV UTF-8"`, getLine(index), character)
