@@ -1,0 +1,37 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { Dialog } from './Dialog';
+
+interface LeaveGuardProps {
+  isActive: boolean;
+  title: string;
+  message: string;
+  leaveLabel: string;
+  stayLabel: string;
+}
+
+/** While `isActive`, asks before a button, a swipe or Android's back button closes the screen. */
+export function LeaveGuard({ isActive, title, message, leaveLabel, stayLabel }: LeaveGuardProps) {
+  const navigation = useAppNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  if (!blockedAction) return null;
+  function leaveScreen(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+  return (
+    <Dialog
+      title={title}
+      message={message}
+      actions={[
+        { label: leaveLabel, variant: 'danger', onPress: () => leaveScreen(blockedAction) },
+      ]}
+      dismissLabel={stayLabel}
+      onDismiss={() => setBlockedAction(null)}
+    />
+  );
+}
