@@ -137,7 +137,7 @@ items:
     explanation: >-
       The no-contact rule does not reach former employees. The interviewer must still avoid seeking
       the corporation's privileged information.
-    authority: ABA Model Rule 4.2, cmt. 7
+    authority: ABA Model Rule 4.2 and its comment
   - id: ethics-advocacy-opponent-calls
     kind: mcq
     prompt: >-
@@ -237,7 +237,7 @@ items:
       - Paying an expert a percentage of the recovery
       - Paying an eyewitness a bonus if the client wins
       - Reimbursing an eyewitness for reasonable travel costs and lost wages
-      - Paying an eyewitness more for firmer testimony
+      - Reimbursing an eyewitness's lost wages only if the testimony helps
     answer: Reimbursing an eyewitness for reasonable travel costs and lost wages
     explanation: >-
       A witness may be repaid for expenses and lost time. Pay that depends on the outcome or content
@@ -334,7 +334,7 @@ items:
       The rule covers those who direct or regularly consult with counsel, can bind the company
       in the matter or whose acts may be imputed to it. A mere bystander employee falls outside
       those groups.
-    authority: ABA Model Rule 4.2, cmt. 7
+    authority: ABA Model Rule 4.2 and its comment
   - id: ethics-advocacy-delay-tactic
     kind: mcq
     prompt: >-
@@ -343,7 +343,7 @@ items:
     options:
       - Refuse to file them
       - File them, since the client sets the objectives
-      - File them if the client agrees to pay any sanctions
+      - Refuse unless the client agrees to pay any sanctions
       - File them under the client's own signature
     answer: Refuse to file them
     explanation: >-

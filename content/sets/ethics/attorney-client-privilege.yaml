@@ -58,7 +58,9 @@ items:
     prompt: Subject-matter waiver
     answer: >-
       Loss of protection for undisclosed communications on the same topic as one that was revealed.
-    explanation: It prevents a party from presenting a misleading selection.
+    explanation: >-
+      In a federal proceeding it follows only an intentional waiver, and only when fairness requires
+      that the communications be considered together.
     authority: Fed. R. Evid. 502(a)
   - id: ethics-attorney-client-privilege-at-issue-waiver
     kind: term
@@ -293,17 +295,17 @@ items:
   - id: ethics-attorney-client-privilege-governing-law
     kind: mcq
     prompt: >-
-      A contract claim under state law is in federal court on diversity jurisdiction. Which law
-      decides whether a communication is privileged?
+      An employee sues in federal court under a federal discrimination statute and brings no other
+      claim. Which law decides whether a communication is privileged?
     options:
-      - State law
-      - The ABA Model Rules
       - Federal common law
       - The district court's local rules
-    answer: State law
+      - The law of the state where the court sits
+      - The ABA Model Rules
+    answer: Federal common law
     explanation: >-
-      In a civil case, state privilege law applies to a claim or defense that state law governs.
-      Federal common law governs privilege on federal claims.
+      Federal common law governs privilege on a federal claim. State privilege law applies in
+      a civil case only to a claim or defense that state law governs.
     authority: Fed. R. Evid. 501
   - id: ethics-attorney-client-privilege-co-clients
     kind: mcq

@@ -251,8 +251,8 @@ items:
       - Which objections to make
       - How to cross-examine the arresting officer
       - Which cases to cite in a brief
-      - Whether the client will testify
-    answer: Whether the client will testify
+      - Whether to waive a jury trial
+    answer: Whether to waive a jury trial
     explanation: >-
       The client decides on the plea, whether to waive a jury and whether to testify. Tactical
       matters such as objections are ordinarily left to the lawyer.
@@ -314,10 +314,10 @@ items:
       - Taking personal control of her accounts
     answer: Reasonably necessary protective steps, such as consulting her family
     explanation: >-
-      A lawyer may take protective action for a client who faces substantial harm and cannot act
-      in her own interest. Her consent is not required, but the lawyer should intrude no more
-      than necessary.
-    authority: ABA Model Rule 1.14(b)
+      A lawyer may take protective action for a client with decision-making limitations, called
+      diminished capacity before 2026, who faces substantial harm and cannot act in her own interest.
+      Her consent is not required, but the lawyer should intrude no more than necessary.
+    authority: ABA Model Rule 1.14
   - id: ethics-client-relationship-cross-referrals
     kind: mcq
     prompt: >-

@@ -112,7 +112,7 @@ items:
     answer: true
     explanation: >-
       The duty has no end date. It outlasts both the representation and the paralegal's employment.
-    authority: ABA Model Rule 1.9(c); NALA Code of Ethics, Canon 7
+    authority: ABA Model Rule 1.9(c); NALA Code of Ethics
   - id: ethics-confidentiality-request-needed
     kind: tf
     prompt: >-
@@ -303,7 +303,7 @@ items:
       matter. What is the proper course?
     options:
       - Get the firm's approval and remove everything that could identify the client
-      - Submit it unchanged with a "Confidential" stamp
+      - Get the prospective employer's promise to keep it confidential
       - Submit it unchanged, since the paralegal is its author
       - Submit it unchanged if the matter has closed
     answer: Get the firm's approval and remove everything that could identify the client

@@ -185,7 +185,7 @@ items:
       A paralegal must disclose a relationship that may conflict with a client's interests, and
       the lawyer decides on the response. Quietly trading files leaves the firm unable to protect
       the client.
-    authority: NALA Code of Ethics, Canon 8
+    authority: NALA Code of Ethics
   - id: ethics-conflicts-of-interest-will-gift
     kind: mcq
     prompt: >-
@@ -382,7 +382,7 @@ items:
       - Continue, with separate paralegals for each client
       - Continue, since there was no conflict at the start
       - Withdraw from the conflicting representation
-      - Continue, after reducing the objecting client's fee
+      - Withdraw only if a court orders the firm to do so
     answer: Withdraw from the conflicting representation
     explanation: >-
       Conflict duties last throughout a representation, and without consent the lawyer ordinarily

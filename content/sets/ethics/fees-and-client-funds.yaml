@@ -184,7 +184,7 @@ items:
       - Make the transfer if no client needs the money before Friday
       - Refuse, and take the matter to another lawyer responsible for the firm
       - Make the transfer once the instruction is in writing
-      - Make the transfer and record it as a loan
+      - Refuse, unless the transfer is recorded as a loan that pays interest
     answer: Refuse, and take the matter to another lawyer responsible for the firm
     explanation: >-
       Borrowing client money is misappropriation even if it is repaid and no one is hurt. A written
@@ -289,7 +289,7 @@ items:
       fee is due in that client's case. What is the proper course?
     options:
       - Pay $500 from trust and bill the client for $200 the same day
-      - Pay $500 from trust and show a negative ledger balance
+      - Move $200 from another client's ledger until the next billing
       - Pay $500 from trust, since the account has ample funds
       - Get $200 more from the client or advance it from firm funds
     answer: Get $200 more from the client or advance it from firm funds

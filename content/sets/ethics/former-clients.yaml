@@ -120,7 +120,7 @@ items:
     explanation: >-
       Staying off the matter does not release her from confidentiality. She may neither reveal
       the information nor use it against the former client.
-    authority: NALA Code of Ethics, Canon 7; ABA Model Rule 1.9(c)
+    authority: NALA Code of Ethics; ABA Model Rule 1.9(c)
   - id: ethics-former-clients-former-client-consent
     kind: tf
     prompt: >-
@@ -251,8 +251,9 @@ items:
       - The company's informed consent
     answer: The company's informed consent
     explanation: >-
-      The first partner's conflict is imputed to the whole firm, in all its offices. Screening
-      without consent is available only for a conflict that a lawyer brings from a prior firm.
+      The first partner's conflict is imputed to the whole firm, in all its offices. A screen
+      can cure a conflict that a lawyer brings from a prior firm, but not one that arose from
+      the firm's own work for a client.
     authority: ABA Model Rule 1.10(a)
   - id: ethics-former-clients-personal-belief
     kind: mcq
@@ -351,7 +352,7 @@ items:
       Limited information may be shared to detect conflicts if doing so does not harm a client
       or compromise the privilege. Refusing altogether would leave the new firm unable to set
       up a screen.
-    authority: ABA Model Rule 1.6(b)(7); NFPA Model Code § 1.6
+    authority: ABA Model Rule 1.6(b)(7); NFPA Model Code
   - id: ethics-former-clients-freelancer
     kind: mcq
     prompt: >-
@@ -360,13 +361,13 @@ items:
     options:
       - Accept it and keep the files on separate computers
       - Decline the project
-      - Accept it once the summaries have been delivered
+      - Decline only until the summaries have been delivered
       - Accept it, since conflict rules bind only employees
     answer: Decline the project
     explanation: >-
       A paralegal may not work both sides of one matter, and no one can be screened from her own
       knowledge. Finishing the first assignment does not erase what she learned.
-    authority: NFPA Model Code § 1.6
+    authority: NFPA Model Code
   - id: ethics-former-clients-departed-lawyer
     kind: mcq
     prompt: >-

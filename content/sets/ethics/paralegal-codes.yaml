@@ -96,8 +96,8 @@ items:
       Paralegal.
     answer: false
     explanation: >-
-      A certificate shows completion of a program. The Certified Paralegal credential belongs
-      only to those who pass NALA's exam and keep the credential current.
+      A certificate shows completion of a program, not certification. NALA's Certified Paralegal
+      credential belongs only to those who pass its exam and keep the credential current.
     authority: NALA certification requirements
   - id: ethics-paralegal-codes-aba-role
     kind: tf
@@ -135,7 +135,7 @@ items:
     explanation: >-
       The Guidelines treat both as part of employing a paralegal responsibly. They improve the
       paralegal's competence and widen access to legal services.
-    authority: ABA Model Guidelines for the Utilization of Paralegal Services, Guideline 10
+    authority: ABA Model Guidelines for the Utilization of Paralegal Services
   - id: ethics-paralegal-codes-state-differs
     kind: mcq
     prompt: >-
@@ -179,7 +179,7 @@ items:
     explanation: >-
       The Guidelines state what a lawyer should do in delegating to and supervising paralegals.
       The codes addressed to paralegals themselves come from NALA and NFPA.
-    authority: ABA Model Guidelines for the Utilization of Paralegal Services, Guideline 1
+    authority: ABA Model Guidelines for the Utilization of Paralegal Services
   - id: ethics-paralegal-codes-letterhead
     kind: mcq
     prompt: >-
@@ -194,7 +194,7 @@ items:
     explanation: >-
       The Guidelines allow a paralegal to be named on letterhead and cards with a title that shows
       nonlawyer status. A few states restrict letterhead, but the Guidelines do not.
-    authority: ABA Model Guidelines for the Utilization of Paralegal Services, Guideline 5
+    authority: ABA Model Guidelines for the Utilization of Paralegal Services
   - id: ethics-paralegal-codes-cp-renewal
     kind: mcq
     prompt: >-
@@ -238,7 +238,7 @@ items:
     explanation: >-
       A paralegal must describe her credentials truthfully, and a lapsed one is no longer hers
       to claim. Having passed the exam does not give a lifetime right to the designation.
-    authority: NFPA Model Code § 1.3; NALA Code of Ethics, Canon 6
+    authority: NFPA Model Code; NALA Code of Ethics, Canon 6
   - id: ethics-paralegal-codes-volunteer-clinic
     kind: mcq
     prompt: >-
@@ -253,7 +253,7 @@ items:
     explanation: >-
       Volunteer work requires the same lawyer supervision as paid work. A tenant's poverty does
       not authorize a nonlawyer to give advice or appear in court.
-    authority: NFPA Model Code §§ 1.4 and 1.8
+    authority: NFPA Model Code
   - id: ethics-paralegal-codes-lawyer-hours
     kind: mcq
     prompt: How much pro bono service do the ABA Model Rules ask of a lawyer each year?
@@ -281,7 +281,7 @@ items:
     explanation: >-
       The code requires a paralegal's own time records to be accurate and honest. A reasonable
       total does not excuse charging for time that was not worked.
-    authority: NFPA Model Code § 1.2
+    authority: NFPA Model Code
   - id: ethics-paralegal-codes-coworker-theft
     kind: mcq
     prompt: >-
@@ -296,7 +296,7 @@ items:
     explanation: >-
       The code requires a paralegal to report dishonest handling of client funds. Silence or delay
       allows further loss and may itself be misconduct.
-    authority: NFPA Model Code § 1.2
+    authority: NFPA Model Code
   - id: ethics-paralegal-codes-unfamiliar-work
     kind: mcq
     prompt: >-
@@ -311,7 +311,7 @@ items:
     explanation: >-
       A paralegal may take on new work but must gain the needed skill and be candid about her
       limits. Hiding inexperience keeps the lawyer from supervising properly.
-    authority: NALA Code of Ethics, Canon 6; NFPA Model Code § 1.1
+    authority: NALA Code of Ethics, Canon 6; NFPA Model Code
   - id: ethics-paralegal-codes-client-tip
     kind: mcq
     prompt: >-
@@ -327,14 +327,14 @@ items:
     explanation: >-
       Client information may be neither revealed nor used to the client's disadvantage. Keeping
       the plan secret does not excuse exploiting it.
-    authority: NFPA Model Code § 1.5; ABA Model Rule 1.8(b)
+    authority: NFPA Model Code; ABA Model Rule 1.8(b)
   - id: ethics-paralegal-codes-notarization
     kind: mcq
     prompt: >-
       A lawyer asks a paralegal who is a notary to notarize a client's signature. The client signed
       at home and has not appeared, in person or remotely. What should the paralegal do?
     options:
-      - Notarize it if the lawyer vouches for the client
+      - Decline unless the lawyer vouches for the client
       - Notarize it if she recognizes the signature
       - Notarize it and record the absence in her journal
       - Decline until the client appears before her
@@ -342,7 +342,7 @@ items:
     explanation: >-
       A notary certifies that the signer personally appeared, so the certificate would be false.
       Neither a familiar signature nor an employer's instruction replaces the appearance.
-    authority: NFPA Model Code § 1.3; state notary statutes
+    authority: NFPA Model Code; state notary statutes
   - id: ethics-paralegal-codes-definition
     kind: mcq
     prompt: Under the ABA's definition, which worker is a paralegal?

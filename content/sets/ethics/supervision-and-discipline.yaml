@@ -173,7 +173,7 @@ items:
       A lawyer tells a paralegal to put last Friday's date on a certificate of service for papers
       being mailed today. What should the paralegal do?
     options:
-      - Comply, if the delay will not hurt the other side
+      - Refuse only if the delay will hurt the other side
       - Comply, because the lawyer bears the responsibility
       - Comply, and keep a private note of the instruction
       - Refuse to prepare the false certificate
@@ -261,18 +261,19 @@ items:
   - id: ethics-supervision-and-discipline-invented-citations
     kind: mcq
     prompt: >-
-      A paralegal uses a generative AI tool to draft a brief, and the draft cites several cases.
-      What must happen before it is filed?
+      While a motion is pending, a lawyer learns that the two cases on which its main argument
+      rests were invented by a generative AI tool. The lawyer believed them real when filing.
+      What do the ABA Model Rules require?
     options:
-      - The tool must be asked to confirm that the cases are real
-      - Each authority must be checked against a reliable source
-      - The brief must name the tool as a coauthor
-      - Nothing more, if the tool is sold for legal work
-    answer: Each authority must be checked against a reliable source
+      - Nothing, because the lawyer did not know at the time of filing
+      - Correcting the misstatement with the court
+      - Correcting it only if the judge or the opponent notices
+      - Telling the client but not the court
+    answer: Correcting the misstatement with the court
     explanation: >-
-      These tools can invent or misstate authority, and the lawyer remains responsible for the
-      filing. Asking the same tool to confirm its output is not independent verification.
-    authority: ABA Formal Op. 512; ABA Model Rule 1.1
+      A lawyer must correct a false statement of material law that the lawyer has made to a tribunal.
+      An honest belief at filing does not excuse silence once the truth is known.
+    authority: ABA Model Rule 3.3(a)(1); ABA Formal Op. 512
   - id: ethics-supervision-and-discipline-reporting-peer
     kind: mcq
     prompt: >-

@@ -96,8 +96,8 @@ items:
   - id: ethics-unauthorized-practice-unpaid-advice
     kind: tf
     prompt: >-
-      A paralegal who gives a neighbor legal advice avoids unauthorized practice by charging nothing
-      for it.
+      In most states, a paralegal who gives a neighbor legal advice avoids unauthorized practice
+      by charging nothing for it.
     answer: false
     explanation: >-
       In most states advice can be unauthorized practice whether or not it is paid for. The neighbor
@@ -110,7 +110,7 @@ items:
     explanation: >-
       State courts and legislatures define the practice of law, so the boundary varies. The ABA
       Model Rules supply no national definition.
-    authority: ABA Model Rule 5.5, cmt. 2
+    authority: ABA Model Rule 5.5 and its comment
   - id: ethics-unauthorized-practice-disclaimer
     kind: tf
     prompt: >-
@@ -119,7 +119,7 @@ items:
     explanation: >-
       Disclosing status and refraining from advice are separate duties. The disclaimer satisfies
       the first but does not excuse a breach of the second.
-    authority: NALA Code of Ethics, Canons 3 and 5
+    authority: NALA Code of Ethics, Canon 3
   - id: ethics-unauthorized-practice-opinion-to-lawyer
     kind: tf
     prompt: >-
@@ -236,7 +236,7 @@ items:
     options:
       - Proceed, as long as every question comes from the lawyer's outline
       - Proceed, if opposing counsel agrees on the record to allow it
-      - Proceed, because no judge is present
+      - Decline, because paralegals may not attend depositions
       - Decline, because examining a deponent is practicing law
     answer: Decline, because examining a deponent is practicing law
     explanation: >-
@@ -258,23 +258,23 @@ items:
     explanation: >-
       A paralegal must make nonlawyer status clear and correct a mistake as soon as it appears.
       Avoiding advice is not enough, because the client may give undue weight to anything said.
-    authority: NALA Code of Ethics, Canon 5
+    authority: NALA Code of Ethics
   - id: ethics-unauthorized-practice-signing-pleading
     kind: mcq
     prompt: >-
-      A motion is due today in federal court, and the only lawyer on the case is away. A paralegal
-      drafted it for the represented client. Whose signature does it need?
+      A lawyer gives an experienced paralegal a signature stamp and tells her to draft, stamp
+      and file routine complaints, which the lawyer will not read. Is this proper?
     options:
-      - The client's, witnessed by the paralegal
-      - An attorney of record's
-      - The paralegal's, on the lawyer's behalf
-      - The paralegal's, with title shown
-    answer: An attorney of record's
+      - Yes, if the complaints follow a standard form
+      - No, because the lawyer must review each complaint
+      - Yes, because the lawyer authorized the use of the stamp
+      - No, because a paralegal may not draft a complaint
+    answer: No, because the lawyer must review each complaint
     explanation: >-
-      A represented party's motion must be signed by at least one attorney of record in that attorney's
-      name. Showing a paralegal's title is right for routine letters but does not satisfy this
-      rule.
-    authority: Fed. R. Civ. P. 11(a)
+      A lawyer's signature vouches for a pleading, and that judgment cannot be delegated. Drafting
+      is proper paralegal work, but a stamp used without review leaves the paralegal practicing
+      law.
+    authority: ABA Model Rule 5.5(a); Fed. R. Civ. P. 11(b)
   - id: ethics-unauthorized-practice-form-business
     kind: mcq
     prompt: >-
@@ -319,7 +319,7 @@ items:
     explanation: >-
       A paralegal may sign correspondence that gives no legal advice if the signature shows nonlawyer
       status. A bare name on firm letterhead, or the title "Associate," suggests a lawyer.
-    authority: NALA Code of Ethics, Canon 5
+    authority: NALA Code of Ethics
   - id: ethics-unauthorized-practice-unreviewed-wills
     kind: mcq
     prompt: >-
@@ -351,7 +351,7 @@ items:
       Licensing assures clients of tested competence and of a disciplinary system if things go
       wrong. Shielding lawyers' income is a common criticism of the restriction, not its legal
       basis.
-    authority: ABA Model Rule 5.5, cmt. 2
+    authority: ABA Model Rule 5.5 and its comment
   - id: ethics-unauthorized-practice-patent-agent
     kind: mcq
     prompt: >-
