@@ -275,7 +275,7 @@ items:
       A client who is suing her employer asks the firm to write to her at her work email address.
       What should the paralegal do?
     options:
-      - Use the address only outside business hours
+      - Ask the employer to promise not to read the messages
       - Use the address but mark each message "Personal"
       - Use the address, since the client chose it
       - Alert the lawyer, since the employer may be able to read that account

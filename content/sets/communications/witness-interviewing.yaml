@@ -193,7 +193,7 @@ items:
     options:
       - Get the lawyer's approval and the witness's consent on the recording
       - Record silently, since the paralegal is a party to the call
-      - Record silently but erase it after typing notes
+      - Get the client's consent and record without telling the witness
       - Record first and ask permission at the end
     answer: Get the lawyer's approval and the witness's consent on the recording
     explanation: >-

@@ -78,7 +78,7 @@ items:
   - id: communications-word-usage-judgment-spelling
     kind: tf
     prompt: >-
-      In American legal writing, the standard spelling of a court's final decision is "judgement."
+      In American legal writing, the word for a court's final decision is spelled "judgement."
     answer: false
     explanation: American legal usage drops the middle e. The standard spelling is "judgment."
     authority: Standard English usage
