@@ -82,13 +82,13 @@ items:
   - id: judgment-billing-technology-market-rates
     kind: tf
     prompt: >-
-      A court awarding attorney's fees under the federal civil rights fee statute may include
-      paralegal time at market rates.
+      A firm's hourly rate for a paralegal normally covers overhead and profit as well as the
+      paralegal's pay.
     answer: true
     explanation: >-
-      The Supreme Court allowed this where billing paralegal time separately is the local practice.
-      Recovery is not limited to the firm's cost.
-    authority: Missouri v. Jenkins, 491 U.S. 274 (1989)
+      The rate must also help pay for space, equipment and time that cannot be billed. That is
+      why it is well above the paralegal's hourly wage.
+    authority: Standard billing practice
   - id: judgment-billing-technology-nonhourly-records
     kind: tf
     prompt: There is no reason to record time on a contingent fee case.
@@ -108,13 +108,13 @@ items:
   - id: judgment-billing-technology-electronic-signature
     kind: tf
     prompt: >-
-      Under federal law, a commercial contract generally cannot be denied effect solely because
-      it was signed electronically.
+      In a federal civil case, an authorized filing made through an attorney's e-filing account,
+      with the attorney's name on a signature block, counts as signed.
     answer: true
     explanation: >-
-      The E-SIGN Act gives electronic signatures this protection. Wills and certain other documents
-      are excluded.
-    authority: 15 U.S.C. §§ 7001(a), 7003
+      The account and the name together serve as the signature, so no ink is needed. Staff must
+      therefore file through the account only what the attorney has approved.
+    authority: Fed. R. Civ. P. 5(d)(3)(C)
   - id: judgment-billing-technology-time-increments
     kind: tf
     prompt: In a firm that bills in tenths of an hour, an entry of 0.3 represents 18 minutes.
@@ -207,18 +207,16 @@ items:
     authority: Standard billing practice
   - id: judgment-billing-technology-cost-markup
     kind: mcq
-    prompt: >-
-      A court reporter charges a firm $400. The fee agreement says only that the client will reimburse
-      costs. How much may the firm bill for it?
+    prompt: Which expense is overhead that a firm ordinarily may not bill to a client as a cost?
     options:
-      - Any amount within local market rates
-      - Nothing, because it is overhead
-      - $400
-      - $440, with a standard handling charge
-    answer: $400
+      - Postage for the client's certified mail
+      - Travel to the client's deposition
+      - Office rent
+      - A process server's charge
+    answer: Office rent
     explanation: >-
-      Without an agreement otherwise, a third party's charge is passed on at actual cost. Adding
-      a markup turns a cost into an undisclosed fee.
+      The general cost of running an office is covered by the firm's fees. Postage may look like
+      overhead, but a charge incurred for one client's matter can be passed on.
     authority: ABA Formal Op. 93-379
   - id: judgment-billing-technology-unpaid-invoices
     kind: mcq
@@ -268,16 +266,17 @@ items:
   - id: judgment-billing-technology-personal-identifiers
     kind: mcq
     prompt: >-
-      In a federal civil filing, how may an individual's Social Security number ordinarily appear?
+      A paralegal is preparing a public filing in a federal civil case that mentions a nine-year-old
+      child. How may the filing ordinarily name the child?
     options:
-      - In full, if marked confidential
-      - As the first five digits only
-      - In full, if it is in an exhibit
-      - As the last four digits only
-    answer: As the last four digits only
+      - In full, if only in an exhibit
+      - By first name only
+      - By surname and birth date
+      - By initials only
+    answer: By initials only
     explanation: >-
-      The rule limits the number to its last four digits. It covers exhibits too, and the filer
-      is responsible for redacting.
+      Unless the court orders otherwise, a filing may give only a minor's initials. The rule covers
+      exhibits too, and the filer is responsible for redacting.
     authority: Fed. R. Civ. P. 5.2(a)
   - id: judgment-billing-technology-upload-froze
     kind: mcq
@@ -297,18 +296,18 @@ items:
   - id: judgment-billing-technology-generated-citations
     kind: mcq
     prompt: >-
-      A generative AI tool supplies three cases that fit a motion perfectly. What should the paralegal
-      do before they go into the draft?
+      Software generates a brief's table of authorities. The attorney then adds three pages to
+      the middle of the argument. What should the paralegal do before filing?
     options:
-      - Find and read each one in a reliable legal database
-      - Ask the tool to confirm that they are real
-      - Add a footnote saying that AI found them
-      - Check that the citations are in proper form
-    answer: Find and read each one in a reliable legal database
+      - Regenerate the table and check it against the brief
+      - Add three to every page number that appears in the table
+      - Leave the table alone, since the software built it
+      - Regenerate only the table of contents
+    answer: Regenerate the table and check it against the brief
     explanation: >-
-      These tools can invent cases and misstate real ones. Asking the same tool is no check, since
-      it can repeat the error.
-    authority: ABA Formal Op. 512
+      An edit can move citations to other pages and add new ones, so the table is rebuilt and
+      checked last. Adding three to every number would make the references to earlier pages wrong.
+    authority: Standard office technology
   - id: judgment-billing-technology-unmarked-changes
     kind: mcq
     prompt: >-

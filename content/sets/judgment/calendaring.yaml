@@ -21,63 +21,63 @@ items:
     prompt: Tickler system
     answer: A set of dated reminders that prompts action ahead of deadlines.
     explanation: It warns early enough for the work to be done, not just on the due date.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-master-calendar
     kind: term
     prompt: Master calendar
     answer: The central schedule of appearances and due dates for everyone in a firm.
     explanation: It lets others cover a matter when someone is away.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-rules-based
     kind: term
     prompt: Rules-based calendaring
     answer: >-
       Software that computes a chain of due dates from one event by applying court requirements.
     explanation: Its output is only as good as the date and court entered.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-triage
     kind: term
     prompt: Triage
     answer: Sorting incoming tasks by their urgency and the consequences of delay.
     explanation: It replaces doing work in the order of arrival.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-retention-policy
     kind: term
     prompt: File retention policy
     answer: A firm's rules on how long closed matters are kept and how they are destroyed.
     explanation: State rules and limitation periods shape the schedule.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-pleadings-index
     kind: term
     prompt: Pleadings index
     answer: A numbered, dated list of the court papers kept in a firm's file.
     explanation: It lets anyone find a filing without paging through the rest.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-matter-number
     kind: term
     prompt: Matter number
     answer: A firm's unique internal code for one piece of work for a client.
     explanation: It differs from the case number that a court assigns.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-conformed-copy
     kind: term
     prompt: Conformed copy
     answer: >-
       A duplicate of a court paper marked to show the original's filing stamp and signatures.
     explanation: It is the firm's proof of what was filed and when.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-memo-to-file
     kind: term
     prompt: Memo to file
     answer: A dated internal note that records a conversation, decision or event.
     explanation: It is most valuable when written right away.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-form-bank
     kind: term
     prompt: Form bank
     answer: A firm's collection of model documents kept for reuse.
     explanation: Each model must be checked against current law before use.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-software-excuse
     kind: tf
     prompt: >-
@@ -103,15 +103,15 @@ items:
     explanation: >-
       A missed response by the other side may call for a motion or give the client an advantage.
       No one will notice unless the date is tracked.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-emails-in-file
     kind: tf
-    prompt: Substantive emails and text messages about a matter belong in the client's file.
+    prompt: When an email is saved to a matter's file, its attachments should be kept with it.
     answer: true
     explanation: >-
-      The file should be a complete record whatever the medium. Messages left in one person's
-      inbox are lost to the rest of the team.
-    authority: Standard law office practice
+      The message and its attachments form one record of what was sent and when. Once they are
+      separated, it can be hard to show which version of a document went out.
+    authority: Standard law-office practice
   - id: judgment-calendaring-pending-extension
     kind: tf
     prompt: >-
@@ -120,7 +120,7 @@ items:
     explanation: >-
       Asking for an extension does not ordinarily grant one. The original date stands until the
       court changes it.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-morning-tasks
     kind: mcq
     prompt: Four tasks are waiting on a Monday morning. Which should a paralegal do first?
@@ -133,7 +133,7 @@ items:
     explanation: >-
       Missing the limitations date would destroy the claim. The partner's summary is due sooner
       in the day, but that date can be moved.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-two-attorneys
     kind: mcq
     prompt: >-
@@ -142,13 +142,13 @@ items:
     options:
       - Do the senior attorney's work and explain tomorrow
       - Do whichever was assigned first
-      - Do half of each assignment
+      - Tell both at five o'clock that half of each is done
       - Tell both now and ask them to set the priority
     answer: Tell both now and ask them to set the priority
     explanation: >-
       The attorneys know the stakes and can reassign work if they hear in time. Silently choosing
       by seniority leaves the other with no chance to adjust.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-discovered-error
     kind: mcq
     prompt: >-
@@ -163,7 +163,7 @@ items:
     explanation: >-
       The attorney must decide at once how to seek relief and what to tell the client. Approaching
       the other side first could make matters worse.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-uncertain-service
     kind: mcq
     prompt: >-
@@ -177,7 +177,7 @@ items:
     answer: From March 3
     explanation: >-
       Using the earlier date is safe whichever proves right. Counting from March 6 risks a default.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-new-injury-matter
     kind: mcq
     prompt: >-
@@ -207,22 +207,23 @@ items:
     explanation: >-
       Dates tied to the trial move with it, and here they come sooner. Changing only the trial
       date leaves the others dangerously late.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-phone-extension
     kind: mcq
     prompt: >-
-      Opposing counsel agrees by phone to two more weeks for discovery responses. What should
-      happen before the calendar is changed?
+      Opposing counsel agrees by phone, and confirms in writing, to two more weeks for "the interrogatory
+      answers." Responses to requests for admission were due on the same day as those answers.
+      How should the calendar change?
     options:
-      - The client should sign a waiver
-      - The old entry should be erased without a note
-      - The responses should be served in draft form
-      - The new date should be confirmed in writing
-    answer: The new date should be confirmed in writing
+      - Move both dates by two weeks
+      - Move both dates, but by one week to leave a margin
+      - Remove both dates until the court sets new ones
+      - Move the date for the interrogatory answers and keep the other
+    answer: Move the date for the interrogatory answers and keep the other
     explanation: >-
-      A written confirmation prevents a dispute over what was agreed. The old date should be kept
-      in the record with the reason for the change.
-    authority: Standard law office practice
+      An extension covers only what it names, so the other deadline stands. Assuming that both
+      moved risks having the requests treated as admitted.
+    authority: Standard law-office practice
   - id: judgment-calendaring-attorney-away
     kind: mcq
     prompt: >-
@@ -237,22 +238,23 @@ items:
     explanation: >-
       A lawyer must act before the hearing, so the matter has to be escalated. A paralegal may
       not sign a motion or appear for the client.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-unclear-assignment
     kind: mcq
     prompt: >-
-      An attorney says, "Get me something on the lease issue," and turns to leave. What is the
-      best response?
+      An attorney who is away until tomorrow left a note asking a paralegal to summarize a lease
+      and send the landlord "the usual notice." The paralegal cannot tell which notice is meant.
+      Nothing is due this week. What is the best course?
     options:
-      - Ask the client what the attorney probably meant
-      - Research every issue in the lease
-      - Ask about the precise question, the format and the due date
-      - Start work and ask only if she complains
-    answer: Ask about the precise question, the format and the due date
+      - Ask the landlord which notice it is expecting
+      - Summarize the lease and send the notice that the firm uses most
+      - Summarize the lease and hold the notice until she can ask
+      - Hold both tasks until the attorney returns
+    answer: Summarize the lease and hold the notice until she can ask
     explanation: >-
-      A minute of clarification prevents hours of misdirected work. Researching everything wastes
-      the client's money.
-    authority: Standard law office practice
+      Work that is clear can go ahead, while a step with legal effect waits for instructions.
+      Guessing at the notice could affect the client's rights and may be hard to undo.
+    authority: Standard law-office practice
   - id: judgment-calendaring-long-lead-task
     kind: mcq
     prompt: A demand package is due in six weeks. Which step should be started first?
@@ -265,7 +267,7 @@ items:
     explanation: >-
       Work that depends on outsiders and holds up other steps goes first. The bills cannot be
       totaled until the records come.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-signed-original
     kind: mcq
     prompt: >-
@@ -280,7 +282,7 @@ items:
     explanation: >-
       An original may become evidence and must stay unaltered. A scan does not preserve everything
       that an examiner might need.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-closed-file-review
     kind: mcq
     prompt: >-
@@ -310,7 +312,7 @@ items:
     explanation: >-
       Each matter has its own parties, deadlines and bills. Being an existing client does not
       clear the landlord for conflicts.
-    authority: Standard law office practice
+    authority: Standard law-office practice
   - id: judgment-calendaring-sorting-names
     kind: mcq
     prompt: In an alphabetical filing system, which client file comes first?
@@ -353,4 +355,4 @@ items:
     explanation: >-
       Local rules and case-specific orders often change the default time. A date from another
       case may rest on different orders.
-    authority: Standard law office practice
+    authority: Standard law-office practice

@@ -92,11 +92,11 @@ items:
     authority: Standard logic
   - id: judgment-logic-sincere-witness
     kind: tf
-    prompt: An honest and confident eyewitness can still be mistaken.
+    prompt: A witness who has a stake in the outcome may still be giving an accurate account.
     answer: true
     explanation: >-
-      Lighting, stress, time and suggestion all affect perception and memory. Sincerity and accuracy
-      are separate questions.
+      A stake is a reason to check the account against other evidence. It does not show that the
+      account is false.
     authority: Standard fact analysis
   - id: judgment-logic-repeated-story
     kind: tf
@@ -150,7 +150,7 @@ items:
       A rule says that a claim may be paid "only if" it is filed on time. A claim is filed on
       time. What follows?
     options:
-      - It may not be paid
+      - It must be rejected
       - It has met one requirement for payment
       - It has met every requirement that can apply
       - It must be paid
@@ -211,8 +211,8 @@ items:
       - The landlord mailed the notice personally
       - The law required notice by mail
       - The tenant wanted to attend the hearing
-      - The notice arrived and was read before Friday
-    answer: The notice arrived and was read before Friday
+      - The notice arrived and was read by Friday
+    answer: The notice arrived and was read by Friday
     explanation: >-
       The step from mailing to knowledge depends on receipt and reading. Whether mail was the
       required method has no bearing on what the tenant knew.

@@ -80,12 +80,11 @@ items:
   - id: judgment-reading-cases-first-named-party
     kind: tf
     prompt: >-
-      The party named first in an appellate case's title is necessarily the one who filed the
-      lawsuit.
+      When an opinion refers to "the appellee," it means the party who was the defendant at trial.
     answer: false
     explanation: >-
-      Some courts list the appealing party first, and that may be the defendant. Read the opinion
-      to learn each party's role.
+      The appellee is the party against whom the appeal is taken, who may have been the plaintiff
+      or the defendant. The procedural history shows each party's role below.
     authority: Standard legal analysis
   - id: judgment-reading-cases-implicit-rule
     kind: tf
@@ -183,32 +182,32 @@ items:
   - id: judgment-reading-cases-editor-summary
     kind: mcq
     prompt: >-
-      A headnote states a rule perfectly for the client. What should the paralegal do before relying
-      on it?
+      A newsletter sums up an appeal as "tenant wins." The opinion reverses a summary judgment
+      for the landlord because the witnesses disagree about a key fact. What did the tenant win?
     options:
-      - Quote it with a citation to the court
-      - Cite it as the publisher's holding
-      - Confirm that another headnote agrees
-      - Read the passage of the opinion that it summarizes
-    answer: Read the passage of the opinion that it summarizes
+      - A final judgment against the landlord
+      - A finding that the tenant's witnesses are the credible ones
+      - A trial limited to the amount of damages
+      - A chance to have the disputed fact decided at trial
+    answer: A chance to have the disputed fact decided at trial
     explanation: >-
-      Headnotes are editorial summaries and can omit limits or be wrong. Only the court's own
-      words should be cited.
-    authority: Standard legal analysis
+      The reversal means only that a real dispute of fact requires a trial. A court reviewing
+      summary judgment does not decide which witnesses to believe.
+    authority: Fed. R. Civ. P. 56(a)
   - id: judgment-reading-cases-earlier-case-rejected
     kind: mcq
     prompt: >-
-      A state supreme court announces that the rule of a case it decided 30 years ago, between
-      other parties, is no longer law. What has it done to that case?
+      A state supreme court writes that one of its earlier decisions is "limited to its facts."
+      What does that mean for the earlier decision?
     options:
-      - Overruled it
-      - Distinguished it
-      - Remanded it
-      - Reversed it
-    answer: Overruled it
+      - It remains law but will not be extended to new situations
+      - Its reasoning now governs all related disputes
+      - Its parties must try their dispute again
+      - It has been formally overruled
+    answer: It remains law but will not be extended to new situations
     explanation: >-
-      A court overrules a precedent from a different case. It reverses a lower court's judgment
-      in the same case.
+      Limiting a case confines its rule to situations just like the one decided. That weakens
+      it greatly but stops short of overruling it.
     authority: Standard legal analysis
   - id: judgment-reading-cases-sent-back
     kind: mcq
@@ -258,17 +257,18 @@ items:
   - id: judgment-reading-cases-review-denied
     kind: mcq
     prompt: >-
-      The U.S. Supreme Court denies certiorari in a case. What does the denial say about the lower
-      court's reasoning?
+      An appellate court affirms and says, "Appellant did not raise this argument below, so we
+      decline to consider it." What does the case decide about the argument's merits?
     options:
-      - That it is approved
+      - That the argument is wrong as a matter of law
       - Nothing
-      - That it now binds courts nationwide
-      - That any error in it was harmless
+      - That the trial court properly rejected it
+      - That later litigants may not make it
     answer: Nothing
     explanation: >-
-      A denial means only that the Court chose not to hear the case. It is not an affirmance.
-    authority: Standard Supreme Court practice
+      A court that finds an argument forfeited does not rule on whether it is sound. The affirmance
+      rests on the failure to raise it, so a later litigant may still make it.
+    authority: Standard appellate practice
   - id: judgment-reading-cases-deferential-ruling
     kind: mcq
     prompt: >-
