@@ -66,7 +66,7 @@ items:
     prompt: Circuit split
     answer: A disagreement among federal courts of appeals on the same question of law.
     explanation: It is a leading reason for the Supreme Court to grant review.
-    authority: Sup. Ct. R. 10(a)
+    authority: Rules of the Supreme Court
   - id: legal-research-authority-unpublished
     kind: term
     prompt: Unpublished opinion
@@ -151,19 +151,18 @@ items:
   - id: legal-research-authority-harmful-case-found
     kind: mcq
     prompt: >-
-      While researching a motion, a paralegal finds a controlling decision that directly defeats
-      the client's argument. Opposing counsel has not cited it. What should the paralegal do?
+      A paralegal has told the attorney about a controlling decision that cuts against the client.
+      What is the most useful next research step?
     options:
-      - Tell the client that the case cannot be won
-      - Leave it out unless opposing counsel cites it
-      - Bring it to the supervising attorney's attention promptly
-      - Send a copy directly to the judge's clerk
-    answer: Bring it to the supervising attorney's attention promptly
+      - Narrow the search terms so that only favorable cases are returned
+      - Collect enough out-of-state cases to outnumber it
+      - Confirm that it is good law and look for grounds to distinguish it
+      - Find a treatise that disagrees and rely on that in its place
+    answer: Confirm that it is good law and look for grounds to distinguish it
     explanation: >-
-      The attorney needs the decision to advise the client and has a duty to disclose directly
-      adverse controlling authority to the court. Waiting for the other side to find it would
-      put the attorney in breach of that duty.
-    authority: ABA Model Rule 3.3(a)(2)
+      A controlling decision must be followed unless it has lost its force or does not fit the
+      facts. Cases from other states are only persuasive, however many there are.
+    authority: Doctrine of stare decisis
   - id: legal-research-authority-diversity-source
     kind: mcq
     prompt: >-
@@ -226,18 +225,19 @@ items:
   - id: legal-research-authority-statute-after-case
     kind: mcq
     prompt: >-
-      A state supreme court announced a common-law rule in 2010. In 2020 the legislature enacted
-      a valid statute adopting the opposite rule. Which governs conduct occurring today?
+      A state statute governs a client's issue, and the state's highest court has since interpreted
+      its key phrase. What is mandatory authority in that state's trial courts?
     options:
-      - The decision, until it is overruled
-      - The decision, because it came first
-      - Whichever the trial judge prefers
-      - The statute
-    answer: The statute
+      - The statute only, since statutes outrank cases
+      - Neither, unless the facts are identical
+      - The decision only, since it is more recent
+      - Both the statute and the decision
+    answer: Both the statute and the decision
     explanation: >-
-      A legislature may change the common law, and a valid statute displaces the earlier rule.
-      The court need not overrule its decision first.
-    authority: Hierarchy of authority
+      A trial court must apply the statute as the highest court has interpreted it. A statute
+      can displace a common-law rule, but its rank does not free a judge to ignore a binding reading
+      of its words.
+    authority: Doctrine of stare decisis
   - id: legal-research-authority-first-step
     kind: mcq
     prompt: >-

@@ -154,7 +154,7 @@ items:
     explanation: >-
       These tools can invent cases and quotations, and the lawyer remains responsible for the
       filing. Asking the same tool to confirm its output verifies nothing.
-    authority: ABA Formal Opinion 512; Fed. R. Civ. P. 11(b)
+    authority: ABA Formal Op. 512; Fed. R. Civ. P. 11(b)
   - id: legal-research-citators-and-searching-old-memo
     kind: mcq
     prompt: >-

@@ -66,7 +66,7 @@ items:
       A phrase in a case name, meaning "in the matter of," used when there are no formally opposing
       parties.
     explanation: It is common in probate, bankruptcy and juvenile cases.
-    authority: The Bluebook, Rule 10.2.1(b)
+    authority: The Bluebook, Rule 10.2.1
   - id: legal-research-citing-cases-ex-rel
     kind: term
     prompt: Ex rel.
@@ -74,7 +74,7 @@ items:
       An abbreviation in a case name showing that one party sues on behalf of or at the instance
       of another.
     explanation: It appears in whistleblower suits brought in the government's name.
-    authority: The Bluebook, Rule 10.2.1(b)
+    authority: The Bluebook, Rule 10.2.1
   - id: legal-research-citing-cases-sub-nom
     kind: term
     prompt: Sub nom.
@@ -209,7 +209,7 @@ items:
     explanation: >-
       Only the surname of the first party on each side is used. Words such as "et al." that indicate
       more parties are omitted.
-    authority: The Bluebook, Rule 10.2.1(a), (g)
+    authority: The Bluebook, Rule 10.2.1
   - id: legal-research-citing-cases-page-range
     kind: mcq
     prompt: >-
@@ -224,7 +224,7 @@ items:
     explanation: >-
       Repeated digits are dropped, but the last two digits are kept. The abbreviation "pp." is
       not used in a case citation.
-    authority: The Bluebook, Rule 3.2(a)
+    authority: The Bluebook, Rule 3.2
   - id: legal-research-citing-cases-own-state
     kind: mcq
     prompt: >-
@@ -239,7 +239,7 @@ items:
     explanation: >-
       When the deciding court is in that state, only "State," "People" or "Commonwealth" is kept.
       The state's name would be used if the case went to the U.S. Supreme Court.
-    authority: The Bluebook, Rule 10.2.1(f)
+    authority: The Bluebook, Rule 10.2.1
   - id: legal-research-citing-cases-circuit-parenthetical
     kind: mcq
     prompt: >-
@@ -254,7 +254,7 @@ items:
     explanation: >-
       Legal citations write "2d" and "3d" rather than "2nd" and "3rd." The court comes before
       the year, with no comma.
-    authority: The Bluebook, Rules 6.2(b), 10.4
+    authority: The Bluebook, Rules 6.2, 10.4
   - id: legal-research-citing-cases-later-reference
     kind: mcq
     prompt: >-
@@ -284,7 +284,7 @@ items:
     explanation: >-
       The Federal Reporter covers every circuit, so the parenthetical must identify which one
       decided the case. Federal appellate cases need no parallel citation.
-    authority: The Bluebook, Rule 10.4(a)
+    authority: The Bluebook, Rule 10.4
   - id: legal-research-citing-cases-state-parenthetical
     kind: mcq
     prompt: A citation to the Pacific Reporter ends "(Kan. 1993)." Which court decided the case?
@@ -297,7 +297,7 @@ items:
     explanation: >-
       A state abbreviation standing alone means the state's highest court. The intermediate court
       would appear as "Kan. Ct. App."
-    authority: The Bluebook, Rule 10.4(b)
+    authority: The Bluebook, Rule 10.4
   - id: legal-research-citing-cases-spacing
     kind: mcq
     prompt: >-
@@ -311,7 +311,7 @@ items:
     explanation: >-
       Adjacent single capitals and ordinals are closed up, as in "F.3d" and "N.W.2d." A longer
       abbreviation such as "Supp." takes a space on each side.
-    authority: The Bluebook, Rule 6.1(a)
+    authority: The Bluebook, Rule 6.1
   - id: legal-research-citing-cases-district-parenthetical
     kind: mcq
     prompt: A citation's parenthetical reads "(E.D. Pa. 2012)." Which court issued the decision?
@@ -324,7 +324,7 @@ items:
     explanation: >-
       The abbreviation stands for the U.S. District Court for the Eastern District of Pennsylvania.
       The federal appeals court for that state would appear as "3d Cir."
-    authority: The Bluebook, Rule 10.4(a)
+    authority: The Bluebook, Rule 10.4
   - id: legal-research-citing-cases-old-denial
     kind: mcq
     prompt: >-
@@ -354,4 +354,4 @@ items:
     explanation: >-
       Give the page, a space and "n." joined directly to the note number. The abbreviation "fn."
       is not Bluebook form.
-    authority: The Bluebook, Rule 3.2(b)
+    authority: The Bluebook, Rule 3.2

@@ -265,7 +265,7 @@ items:
     explanation: >-
       The number before the decimal point is the part, and the whole number identifies a section
       within it. The title is 29.
-    authority: 1 C.F.R. § 21.11
+    authority: 1 C.F.R. pt. 21
   - id: legal-research-regulations-and-rules-reading-register-cite
     kind: mcq
     prompt: In the citation 85 Fed. Reg. 1200, what does "85" identify?

@@ -45,7 +45,7 @@ items:
       The signal for authority that supports a different point that is analogous enough to lend
       support.
     explanation: It usually needs a parenthetical to make the analogy clear.
-    authority: The Bluebook, Rule 1.2(a)
+    authority: The Bluebook, Rule 1.2
   - id: legal-research-signals-and-quotations-contra
     kind: term
     prompt: Contra
@@ -100,7 +100,7 @@ items:
     answer: true
     explanation: >-
       The plural form is "§§," as in 28 U.S.C. §§ 1331-1332. A single section takes one symbol.
-    authority: The Bluebook, Rule 3.3(b)
+    authority: The Bluebook, Rule 3.3
   - id: legal-research-signals-and-quotations-constitution-date
     kind: tf
     prompt: >-
@@ -199,7 +199,7 @@ items:
       "See" shows clear support that requires an inferential step. "Accord" introduces additional
       authorities that directly state or clearly support a point after another has been quoted
       or named.
-    authority: The Bluebook, Rule 1.2(a)
+    authority: The Bluebook, Rule 1.2
   - id: legal-research-signals-and-quotations-one-of-many
     kind: mcq
     prompt: >-
@@ -214,7 +214,7 @@ items:
     explanation: >-
       "E.g." shows that other authorities say the same thing but are not listed. "See also" adds
       further support after direct authority has already been cited.
-    authority: The Bluebook, Rule 1.2(a)
+    authority: The Bluebook, Rule 1.2
   - id: legal-research-signals-and-quotations-constitution-form
     kind: mcq
     prompt: Which citation to the Fourteenth Amendment's first section is in Bluebook form?
@@ -255,7 +255,7 @@ items:
     explanation: >-
       A changed letter is enclosed in square brackets. Parentheses would look like part of the
       original text.
-    authority: The Bluebook, Rule 5.2(a)
+    authority: The Bluebook, Rule 5.2
   - id: legal-research-signals-and-quotations-dropped-words
     kind: mcq
     prompt: >-

@@ -230,7 +230,7 @@ items:
     explanation: >-
       A report states the considered understanding of the members who studied and drafted the
       bill. Hearing testimony shows only what witnesses urged.
-    authority: Garcia v. United States, 469 U.S. 70 (1984)
+    authority: Legal research convention
   - id: legal-research-statutes-pending-bill
     kind: mcq
     prompt: >-
