@@ -32,7 +32,7 @@ items:
     explanation: >-
       It puts the risk of an insolvent defendant on the other defendants, and many states have
       limited it.
-    authority: Restatement (Second) of Torts § 875
+    authority: Common law, traditional rule
   - id: torts-damages-contribution
     kind: term
     prompt: Contribution
@@ -40,7 +40,7 @@ items:
       The right of a wrongdoer who paid more than a fair share to recover the excess from the
       other wrongdoers.
     explanation: It divides a loss, whereas indemnity shifts all of it.
-    authority: Restatement (Second) of Torts § 886A
+    authority: State contribution statutes
   - id: torts-damages-collateral-source
     kind: term
     prompt: Collateral source rule
@@ -50,14 +50,14 @@ items:
     explanation: >-
       Health insurance benefits are the usual example, and many states have modified the principle
       by statute.
-    authority: Restatement (Second) of Torts § 920A(2)
+    authority: Common law, traditional rule
   - id: torts-damages-consortium
     kind: term
     prompt: Loss of consortium
     answer: >-
       A claim for the companionship, affection and services lost when one's spouse is injured.
     explanation: It belongs to the uninjured spouse but depends on the injured spouse's claim.
-    authority: Restatement (Second) of Torts § 693
+    authority: Common law, majority rule
   - id: torts-damages-wrongful-death
     kind: term
     prompt: Wrongful death action
@@ -98,7 +98,7 @@ items:
       The sum that, if invested today, would be enough to cover a loss that will occur in the
       future.
     explanation: Awards for future earnings and medical costs are discounted to this figure.
-    authority: Restatement (Second) of Torts § 913A
+    authority: Common law, majority rule
   - id: torts-damages-employee-still-liable
     kind: tf
     prompt: >-
@@ -146,7 +146,7 @@ items:
     explanation: >-
       A forbidden act can still fall within the scope of employment. Otherwise every employer
       could escape liability by issuing a rule.
-    authority: Restatement (Second) of Agency § 230
+    authority: Common law, majority rule
   - id: torts-damages-fragile-bones
     kind: mcq
     prompt: >-
@@ -235,7 +235,7 @@ items:
     explanation: >-
       Pain and suffering have no market price and are noneconomic, or general, damages. Future
       surgery costs are estimated, but they are still economic losses.
-    authority: Restatement (Second) of Torts § 905
+    authority: Common law, majority rule
   - id: torts-damages-several-only
     kind: mcq
     prompt: >-
@@ -266,7 +266,7 @@ items:
     explanation: >-
       One who is only vicariously liable may shift the entire loss to the actual wrongdoer. Contribution
       merely shares a loss among parties who are each at fault.
-    authority: Restatement (Second) of Torts § 886B
+    authority: Common law, majority rule
   - id: torts-damages-morning-commute
     kind: mcq
     prompt: >-
@@ -297,7 +297,7 @@ items:
       An intentional tort is within the scope of employment when it grows out of the assigned
       work and is meant to serve the employer. Intentional torts from purely personal motives
       usually are not.
-    authority: Restatement (Second) of Agency § 245
+    authority: Common law, majority rule
   - id: torts-damages-demolition-contractor
     kind: mcq
     prompt: >-
@@ -313,7 +313,7 @@ items:
     explanation: >-
       Inherently dangerous work is an exception to the rule that one is not liable for an independent
       contractor. Lack of control would protect the developer only for ordinary work.
-    authority: Restatement (Second) of Torts § 427
+    authority: Common law, majority rule
   - id: torts-damages-violent-record
     kind: mcq
     prompt: >-
@@ -372,7 +372,7 @@ items:
     explanation: >-
       The owner of destroyed property recovers its value at the time of the loss. The price of
       a new car would leave the owner better off than before.
-    authority: Restatement (Second) of Torts § 927
+    authority: Common law, majority rule
   - id: torts-damages-student-hand
     kind: mcq
     prompt: >-
@@ -387,4 +387,4 @@ items:
     explanation: >-
       A plaintiff may recover for a reduced ability to earn even if not employed when hurt. Past
       lost wages cover only pay actually missed.
-    authority: Restatement (Second) of Torts § 924(b)
+    authority: Common law, majority rule

@@ -26,13 +26,13 @@ items:
     answer: Defamation in writing or another lasting form.
     explanation: >-
       It was traditionally treated as the more serious kind, because it endures and spreads.
-    authority: Restatement (Second) of Torts § 568
+    authority: Common law, majority rule
   - id: torts-defamation-and-privacy-slander
     kind: term
     prompt: Slander
     answer: Defamation by spoken words or passing gestures.
     explanation: Outside a few special categories, the plaintiff must prove a monetary loss.
-    authority: Restatement (Second) of Torts §§ 568, 575
+    authority: Restatement (Second) of Torts § 575
   - id: torts-defamation-and-privacy-actual-malice
     kind: term
     prompt: Actual malice
@@ -87,7 +87,7 @@ items:
       financial loss.
     explanation: >-
       It protects sales rather than personal reputation and is a form of injurious falsehood.
-    authority: Restatement (Second) of Torts §§ 623A, 626
+    authority: Common law, majority rule
   - id: torts-defamation-and-privacy-tortious-interference
     kind: term
     prompt: Tortious interference
@@ -103,7 +103,7 @@ items:
     explanation: >-
       One who repeats a defamation is generally liable as a new publisher. Attribution alone is
       not a defense.
-    authority: Restatement (Second) of Torts § 578
+    authority: Common law, majority rule
   - id: torts-defamation-and-privacy-deceased
     kind: tf
     prompt: >-
@@ -113,7 +113,7 @@ items:
     explanation: >-
       The interest in reputation is personal and does not outlast its holder. Relatives may sue
       only if the statement also defames them.
-    authority: Restatement (Second) of Torts § 560
+    authority: Common law, majority rule
   - id: torts-defamation-and-privacy-truth-and-privacy
     kind: tf
     prompt: Truth is a complete defense to a claim for public disclosure of private facts.
@@ -125,8 +125,8 @@ items:
   - id: torts-defamation-and-privacy-minor-errors
     kind: tf
     prompt: >-
-      A statement that is substantially true is not defamatory merely because a minor detail is
-      wrong.
+      A minor inaccuracy will not support a defamation claim if the statement is substantially
+      true.
     answer: true
     explanation: >-
       The question is whether the gist of the statement is accurate. Reporting a theft of $5,100
@@ -185,7 +185,7 @@ items:
     explanation: >-
       Favorable termination of the earlier proceeding is an element of the tort. The neighbor
       need not be convicted of anything.
-    authority: Restatement (Second) of Torts § 658
+    authority: Common law, majority rule
   - id: torts-defamation-and-privacy-poached-singer
     kind: mcq
     prompt: >-
@@ -230,7 +230,7 @@ items:
     explanation: >-
       Statements related to a judicial proceeding are absolutely privileged, whatever the speaker's
       knowledge or motive. The witness may still be prosecuted for perjury.
-    authority: Restatement (Second) of Torts § 588
+    authority: Common law, majority rule
   - id: torts-defamation-and-privacy-inspected-roof
     kind: mcq
     prompt: >-
@@ -245,7 +245,7 @@ items:
     explanation: >-
       A plaintiff who knows the truth has not relied on the lie. The seller's knowledge and intent
       are present, but they caused no loss.
-    authority: Restatement (Second) of Torts §§ 537, 541
+    authority: Common law, majority rule
   - id: torts-defamation-and-privacy-review-site
     kind: mcq
     prompt: >-

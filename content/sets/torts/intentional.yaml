@@ -106,7 +106,7 @@ items:
     explanation: >-
       Apprehension means expecting the contact, not fearing it. A boxer who sees a weak blow coming
       can still be assaulted.
-    authority: Restatement (Second) of Torts § 24
+    authority: Common law, majority rule
   - id: torts-intentional-child-liability
     kind: tf
     prompt: Children under 14 are immune from liability for intentional torts in most states.
@@ -217,7 +217,7 @@ items:
     explanation: >-
       Battery does not require awareness of the contact when it happens. Assault does require
       awareness, and a sleeping person apprehends nothing.
-    authority: Restatement (Second) of Torts §§ 18, 22
+    authority: Restatement (Second) of Torts §§ 18, 21
   - id: torts-intentional-future-threat
     kind: mcq
     prompt: >-
@@ -307,7 +307,7 @@ items:
     explanation: >-
       The only intent required is the intent to be on that piece of land. A reasonable mistake
       about ownership is not a defense.
-    authority: Restatement (Second) of Torts § 164
+    authority: Common law, majority rule
   - id: torts-intentional-retaliation
     kind: mcq
     prompt: >-
@@ -337,7 +337,7 @@ items:
     explanation: >-
       Joining a contact sport signals consent to the contacts that the game normally involves.
       Self-defense does not fit, because the tackler was not responding to an attack.
-    authority: Restatement (Second) of Torts § 50
+    authority: Common law, majority rule
   - id: torts-intentional-fake-weapon
     kind: mcq
     prompt: >-
@@ -384,4 +384,4 @@ items:
     explanation: >-
       The plaintiff must be conscious of the confinement or harmed by it. Length is not the problem,
       because even a brief confinement can be actionable.
-    authority: Restatement (Second) of Torts § 42
+    authority: Restatement (Second) of Torts § 35

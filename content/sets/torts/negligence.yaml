@@ -122,7 +122,7 @@ items:
     explanation: >-
       The standard of care takes account of physical disabilities. It generally makes no similar
       allowance for an adult's low intelligence or poor judgment.
-    authority: Restatement (Second) of Torts § 283C
+    authority: Common law, majority rule
   - id: torts-negligence-near-miss
     kind: tf
     prompt: >-
@@ -141,7 +141,7 @@ items:
     explanation: >-
       An emergency is one of the circumstances by which reasonableness is judged. A defendant
       whose own carelessness caused the emergency gets no such allowance.
-    authority: Restatement (Second) of Torts § 296
+    authority: Common law, majority rule
   - id: torts-negligence-manner-of-harm
     kind: tf
     prompt: >-
@@ -151,7 +151,7 @@ items:
     explanation: >-
       It is enough that the general type of harm was foreseeable. The exact sequence of events
       need not be.
-    authority: Restatement (Second) of Torts § 435
+    authority: Common law, majority rule
   - id: torts-negligence-elements
     kind: mcq
     prompt: Which list states the elements of a negligence claim?
@@ -199,17 +199,18 @@ items:
   - id: torts-negligence-lawyer-missed-deadline
     kind: mcq
     prompt: >-
-      A lawyer carelessly lets the limitations period run on a client's injury claim. What else
-      must the client ordinarily prove to win a malpractice suit?
+      A lawyer carelessly overlooks an expired limitations period and files suit. After the case
+      is dismissed, the opposing party sues the lawyer in negligence for its defense costs. In
+      most states, why does that claim fail?
     options:
-      - That the client had paid the fee in full
-      - That the lawyer meant to miss the deadline
-      - That the state bar disciplined the lawyer
-      - That the lost claim would have produced a recovery
-    answer: That the lost claim would have produced a recovery
+      - The state bar has not disciplined the lawyer
+      - Overlooking a deadline is not careless enough to be negligence
+      - The lawyer did not intend the harm
+      - The lawyer owed the opponent no duty of care
+    answer: The lawyer owed the opponent no duty of care
     explanation: >-
-      The client must show that the error caused a loss, which means proving the case within the
-      case. Bar discipline is a separate process and is not an element.
+      A lawyer's duty of care runs to the client, not to an adversary, whose remedy lies in sanctions
+      or malicious prosecution. Intent is not an element of negligence.
     authority: Common law, majority rule
   - id: torts-negligence-bystander-at-lake
     kind: mcq
@@ -241,7 +242,7 @@ items:
     explanation: >-
       The death would have happened even with life rings aboard, so the but-for test is not met.
       The ferry did owe and breach a duty, but a breach that changes nothing creates no liability.
-    authority: Restatement (Second) of Torts § 432(1)
+    authority: Restatement (Second) of Torts § 432
   - id: torts-negligence-teen-driver
     kind: mcq
     prompt: >-

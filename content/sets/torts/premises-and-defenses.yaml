@@ -34,7 +34,7 @@ items:
       A person who enters land with permission but not for the possessor's business or as a member
       of the public.
     explanation: The possessor must warn such a person of known hidden dangers.
-    authority: Restatement (Second) of Torts §§ 330, 342
+    authority: Restatement (Second) of Torts § 330
   - id: torts-premises-and-defenses-attractive-nuisance
     kind: term
     prompt: Attractive nuisance
@@ -82,7 +82,7 @@ items:
       The doctrine letting a careless plaintiff recover if the defendant had the final opportunity
       to avoid the harm.
     explanation: It developed to soften the rule that any fault of the plaintiff bars recovery.
-    authority: Restatement (Second) of Torts § 479
+    authority: Last clear chance doctrine
   - id: torts-premises-and-defenses-repose
     kind: term
     prompt: Statute of repose
@@ -297,21 +297,22 @@ items:
     explanation: >-
       An undiscovered trespasser is owed only a duty not to be harmed willfully or wantonly. The
       duty to inspect is owed to invitees.
-    authority: Restatement (Second) of Torts § 333
+    authority: Common law, majority rule
   - id: torts-premises-and-defenses-gym-release
     kind: mcq
     prompt: >-
-      A gym member signs a clear release of "all claims." In most states, which claim is the release
-      most likely to bar?
+      On joining a gym, a member signs a clear, enforceable agreement not to hold the gym liable
+      for negligence. She is later hurt through no fault of her own. Which defense does the agreement
+      give the gym?
     options:
-      - One for an employee's ordinary carelessness
-      - One for a trainer's deliberate blow
-      - One for the manager's fraud
-      - One for the gym's reckless disregard of a known danger
-    answer: One for an employee's ordinary carelessness
+      - Express assumption of risk
+      - Implied assumption of risk
+      - The last clear chance doctrine
+      - Contributory negligence
+    answer: Express assumption of risk
     explanation: >-
-      A clear release can waive ordinary negligence in recreational settings. Public policy prevents
-      advance releases of intentional or reckless wrongs.
+      A person who agrees in advance to bear a risk has assumed it expressly. The implied form
+      is inferred from conduct, such as going ahead in the face of a known danger.
     authority: Common law, majority rule
   - id: torts-premises-and-defenses-stockroom
     kind: mcq

@@ -192,7 +192,7 @@ items:
     explanation: >-
       A private plaintiff needs harm different in kind from that of the general public. Lost livelihood
       qualifies, while inconvenience shared with everyone does not.
-    authority: Restatement (Second) of Torts § 821C
+    authority: Common law, majority rule
   - id: torts-strict-liability-strict-activity
     kind: mcq
     prompt: Which activity is most likely to result in strict liability for harm to neighbors?
@@ -218,7 +218,7 @@ items:
     explanation: >-
       Strict liability applies only to those in the business of selling such products. A wholesaler
       is covered even though it never deals with consumers.
-    authority: Restatement (Second) of Torts § 402A cmt. f
+    authority: Restatement (Second) of Torts § 402A
   - id: torts-strict-liability-tame-tiger
     kind: mcq
     prompt: >-
@@ -293,7 +293,7 @@ items:
     explanation: >-
       Strict liability is limited to the risk that makes the activity abnormally dangerous, here
       explosion. The worker's care would be no defense if the crate had exploded.
-    authority: Restatement (Second) of Torts § 519(2)
+    authority: Restatement (Second) of Torts § 519
   - id: torts-strict-liability-sharp-knife
     kind: mcq
     prompt: >-
@@ -364,4 +364,4 @@ items:
     explanation: >-
       The doctrine applies to products, not to services, so the accountant is judged by a negligence
       standard. Food sold commercially is a product.
-    authority: 'Restatement (Third) of Torts: Products Liability § 19(b)'
+    authority: 'Restatement (Third) of Torts: Products Liability § 19'
