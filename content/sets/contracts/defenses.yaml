@@ -25,7 +25,7 @@ items:
     prompt: Void contract
     answer: A supposed agreement that has no legal effect from the start and cannot be ratified.
     explanation: An agreement to commit a crime is the standard example.
-    authority: Restatement (Second) of Contracts § 7
+    authority: Common law, majority rule
   - id: contracts-defenses-voidable
     kind: term
     prompt: Voidable contract

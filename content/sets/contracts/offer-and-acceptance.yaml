@@ -258,12 +258,12 @@ items:
       - The owner owes $900 only if the offer was written
       - The revocation is effective and nothing is owed
       - The painter is now legally bound to finish the job
-      - The painter may finish and collect $900
-    answer: The painter may finish and collect $900
+      - The attempt to revoke came too late
+    answer: The attempt to revoke came too late
     explanation: >-
-      Beginning the requested performance makes an offer for a unilateral contract irrevocable
-      for a reasonable time. The painter made no promise, however, and so is free to finish but
-      not bound to.
+      Beginning the requested performance makes an offer for a unilateral contract irrevocable,
+      so an owner who then stops the work is liable for breach. The painter made no promise, however,
+      and is not bound to finish.
     authority: Restatement (Second) of Contracts § 45
   - id: contracts-offer-and-acceptance-no-reply
     kind: mcq

@@ -363,8 +363,7 @@ items:
     kind: mcq
     prompt: >-
       A buyer used sharp and misleading tactics to obtain a contract for a rare painting, and
-      now asks a court to order its delivery. Which defense is aimed specifically at that kind
-      of relief?
+      promptly asks a court to order its delivery. Which defense best fits these facts?
     options:
       - Failure to mitigate
       - The statute of limitations

@@ -301,10 +301,10 @@ items:
       - The whole contract ends automatically
     answer: The assignment is effective, although it is a breach
     explanation: >-
-      Courts read such a clause as a promise not to assign, which removes the right but not the
-      power to do so. It takes clear language, such as "any assignment is void," to make the transfer
-      ineffective at common law.
-    authority: Restatement (Second) of Contracts § 322(2)
+      The common law reads such a clause as a promise not to assign, so it takes clear words such
+      as "any assignment is void" to defeat the transfer. Where UCC Article 9 applies to the assignment,
+      it overrides the clause altogether.
+    authority: Restatement (Second) of Contracts § 322(2); UCC § 9-406(d)
   - id: contracts-third-parties-gift-of-payment
     kind: mcq
     prompt: >-
