@@ -283,7 +283,7 @@ items:
     explanation: >-
       A principal must repay expenses that an agent properly incurs within the agent's authority.
       Compensation is different: it is pay for the agent's services.
-    authority: Restatement (Third) of Agency § 8.14
+    authority: Common law of agency
   - id: business-organizations-agency-both-sides
     kind: mcq
     prompt: >-

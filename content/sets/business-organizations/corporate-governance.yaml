@@ -348,8 +348,8 @@ items:
       - The director, because the bylaws are silent
     answer: The corporation, which is required to indemnify her
     explanation: >-
-      Indemnification is mandatory for a director who is wholly successful in the defense. No
-      bylaw or vote is needed, as it would be for discretionary indemnification.
+      Indemnification is mandatory for a director who is wholly successful in the defense. The
+      right comes from the statute, so it does not depend on a bylaw or a shareholder vote.
     authority: Model Bus. Corp. Act § 8.52
   - id: business-organizations-corporate-governance-silent-director
     kind: mcq

@@ -23,13 +23,13 @@ items:
     prompt: Limited liability company
     answer: An unincorporated entity whose owners, called members, are shielded from its debts.
     explanation: It combines a corporation's liability protection with a partnership's flexibility.
-    authority: ULLCA § 304
+    authority: ULLCA (2006) § 304
   - id: business-organizations-limited-liability-entities-articles-of-organization
     kind: term
     prompt: Articles of organization
     answer: The public document filed with the state to create an LLC.
     explanation: Some states call it a certificate of formation or a certificate of organization.
-    authority: ULLCA § 201
+    authority: ULLCA (2006) § 201
   - id: business-organizations-limited-liability-entities-operating-agreement
     kind: term
     prompt: Operating agreement
@@ -42,7 +42,7 @@ items:
     answer: >-
       A company whose members have given control of ordinary business to designated persons.
     explanation: This structure suits a business with passive investors.
-    authority: ULLCA § 407(c)
+    authority: ULLCA (2006) § 407(c)
   - id: business-organizations-limited-liability-entities-limited-partnership
     kind: term
     prompt: Limited partnership
@@ -73,7 +73,7 @@ items:
       A court's direction that an owner's distributions from a firm be paid to that owner's judgment
       creditor.
     explanation: It protects the other owners by keeping the creditor out of the business itself.
-    authority: ULLCA § 503
+    authority: ULLCA (2006) § 503
   - id: business-organizations-limited-liability-entities-pass-through
     kind: term
     prompt: Pass-through taxation
@@ -96,7 +96,7 @@ items:
     answer: false
     explanation: >-
       Every state allows a single-member LLC. It is a partnership that needs two or more owners.
-    authority: ULLCA § 201
+    authority: ULLCA (2006) § 201
   - id: business-organizations-limited-liability-entities-entity-member
     kind: tf
     prompt: A corporation may be a member of an LLC.
@@ -104,7 +104,7 @@ items:
     explanation: >-
       Members may be individuals or entities, including corporations, trusts and other LLCs. This
       is one way in which an LLC is more flexible than an S corporation.
-    authority: ULLCA § 102
+    authority: ULLCA (2006) § 102
   - id: business-organizations-limited-liability-entities-public-agreement
     kind: tf
     prompt: >-
@@ -123,7 +123,7 @@ items:
     explanation: >-
       The act says that a failure to observe management formalities does not remove the shield.
       Misuse of the company, such as mixing its funds with a member's, still can.
-    authority: ULLCA § 304(b)
+    authority: ULLCA (2006) § 304(b)
   - id: business-organizations-limited-liability-entities-member-dies
     kind: tf
     prompt: >-
@@ -133,7 +133,7 @@ items:
     explanation: >-
       Death dissociates that member, but the company continues. The estate ordinarily keeps the
       member's economic rights.
-    authority: ULLCA §§ 602, 701
+    authority: ULLCA (2006) §§ 602, 701
   - id: business-organizations-limited-liability-entities-choosing-a-form
     kind: mcq
     prompt: >-
@@ -148,7 +148,7 @@ items:
     explanation: >-
       An LLC offers all owners a shield, a voice in management and pass-through taxation. A limited
       partnership would leave its general partner personally liable.
-    authority: ULLCA §§ 304, 407
+    authority: ULLCA (2006) §§ 304, 407
   - id: business-organizations-limited-liability-entities-unpaid-supplier
     kind: mcq
     prompt: >-
@@ -164,7 +164,7 @@ items:
     explanation: >-
       A company debt belongs to the company alone. The members lose the $10,000 that they invested
       but do not have to pay that sum again.
-    authority: ULLCA § 304(a)
+    authority: ULLCA (2006) § 304(a)
   - id: business-organizations-limited-liability-entities-member-driver
     kind: mcq
     prompt: >-
@@ -180,7 +180,7 @@ items:
       The shield does not protect a person from liability for his or her own tort, and the company
       answers for acts within its business. It does protect the other member, whose only connection
       is ownership.
-    authority: ULLCA § 304; Restatement (Third) of Agency § 7.01
+    authority: ULLCA (2006) § 304; Restatement (Third) of Agency § 7.01
   - id: business-organizations-limited-liability-entities-bank-signature
     kind: mcq
     prompt: >-
@@ -226,7 +226,7 @@ items:
     explanation: >-
       An LLC is member-managed by default, and the uniform act gives each member equal rights.
       Some states weight votes by investment, but the uniform act does not.
-    authority: ULLCA § 407(a), (b)
+    authority: ULLCA (2006) § 407(a), (b)
   - id: business-organizations-limited-liability-entities-passive-member
     kind: mcq
     prompt: >-
@@ -242,7 +242,7 @@ items:
     explanation: >-
       In a manager-managed company, a member owes no fiduciary duty merely by being a member.
       She would owe a duty not to compete if the company were member-managed.
-    authority: ULLCA § 409
+    authority: ULLCA (2006) § 409
   - id: business-organizations-limited-liability-entities-personal-creditor
     kind: mcq
     prompt: >-
@@ -257,7 +257,7 @@ items:
     explanation: >-
       The creditor's remedy is a charging order against the member's economic interest. The bank
       account and equipment belong to the company and not to any member.
-    authority: ULLCA § 503
+    authority: ULLCA (2006) § 503
   - id: business-organizations-limited-liability-entities-name-check
     kind: mcq
     prompt: >-
@@ -288,7 +288,7 @@ items:
       An LLC may not make a distribution that leaves it unable to pay its debts, and those who
       knowingly approve or receive one must repay it. Unanimous consent is no defense, because
       the rule protects creditors.
-    authority: ULLCA §§ 405, 406
+    authority: ULLCA (2006) §§ 405, 406
   - id: business-organizations-limited-liability-entities-investor-exposure
     kind: mcq
     prompt: >-

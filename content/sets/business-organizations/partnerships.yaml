@@ -91,7 +91,7 @@ items:
     explanation: >-
       A partner may leave it at any time without acting wrongfully, unless the agreement says
       otherwise.
-    authority: RUPA §§ 101, 602
+    authority: RUPA (1997) §§ 101, 602
   - id: business-organizations-partnerships-hiring-staff
     kind: tf
     prompt: A sole proprietorship may have employees.
@@ -309,7 +309,7 @@ items:
     explanation: >-
       A partner must account to the firm for any benefit from taking a partnership opportunity.
       The duty is imposed by law, and using personal funds is no defense.
-    authority: Meinhard v. Salmon, 249 N.Y. 458 (1928)
+    authority: RUPA (1997) § 404(b)(1); Meinhard v. Salmon, 249 N.Y. 458 (1928)
   - id: business-organizations-partnerships-sold-interest
     kind: mcq
     prompt: >-
