@@ -347,17 +347,20 @@ items:
   - id: bankruptcy-debt-collection-cooling-off
     kind: mcq
     prompt: >-
-      For which loan does the Truth in Lending Act give a consumer three business days to rescind?
+      A salesperson calls uninvited at a consumer's home and sells her a $900 vacuum cleaner on
+      credit, giving all required notices. Under the Federal Trade Commission's rule on such sales,
+      until when may she cancel without a reason?
     options:
-      - A loan secured by a vacation cabin
-      - A home equity loan on the consumer's principal dwelling
-      - A loan used to buy a new family car
-      - A mortgage loan used to buy the consumer's principal dwelling
-    answer: A home equity loan on the consumer's principal dwelling
+      - Until the goods are delivered to her home
+      - Until midnight of the third business day after the sale
+      - Until 30 days after the first bill is mailed
+      - Until she makes the first installment payment
+    answer: Until midnight of the third business day after the sale
     explanation: >-
-      The right applies to consumer credit secured by the borrower's principal dwelling. A loan
-      used to buy or build that dwelling is excluded.
-    authority: 15 U.S.C. § 1635(a), (e)(1)
+      The Cooling-Off Rule gives the buyer in a door-to-door sale three business days to cancel.
+      Delivery does not end the right; a buyer who cancels must make the goods available to the
+      seller.
+    authority: 16 C.F.R. § 429.1
   - id: bankruptcy-debt-collection-paid-by-cosigner
     kind: mcq
     prompt: >-

@@ -108,11 +108,13 @@ items:
     authority: 11 U.S.C. §§ 301, 302
   - id: bankruptcy-starting-a-case-judge-tenure
     kind: tf
-    prompt: Bankruptcy judges are appointed by the President and serve for life.
+    prompt: >-
+      Bankruptcy judges take office through nomination by the President and confirmation by the
+      Senate.
     answer: false
     explanation: >-
-      The court of appeals for the circuit appoints them to 14-year terms. They are judicial officers
-      of the district court and lack Article III tenure.
+      The court of appeals for the circuit appoints them, for 14-year terms. Presidential nomination
+      and Senate confirmation are the route for district and circuit judges.
     authority: 28 U.S.C. § 152(a)(1)
   - id: bankruptcy-starting-a-case-fired-for-filing
     kind: tf
