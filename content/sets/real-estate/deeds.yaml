@@ -21,7 +21,9 @@ items:
     kind: term
     prompt: General warranty deed
     answer: A conveyance that guarantees title against all defects, whenever they arose.
-    explanation: It gives a buyer the most protection of any form of deed.
+    explanation: >-
+      It gives a buyer the most protection of any form of deed, but it does not cover matters
+      that it expressly excepts.
     authority: Common law of conveyancing
   - id: real-estate-deeds-special-warranty-deed
     kind: term
@@ -157,8 +159,8 @@ items:
     kind: mcq
     prompt: >-
       In a notice state, an owner deeds land to a first buyer, who does not record. The owner
-      then sells it to a second buyer, who knows nothing of that deed. The first buyer then records
-      first. Who prevails?
+      then sells it for value to a second buyer, who has no notice of that deed. The first buyer
+      later records before the second does. Who prevails?
     options:
       - The second buyer, who took without notice
       - The first buyer, who recorded first

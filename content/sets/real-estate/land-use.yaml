@@ -144,8 +144,8 @@ items:
     kind: mcq
     prompt: >-
       For longer than the statutory period, a neighbor openly and regularly drives on an owner's
-      lane over the owner's protests. The owner uses it too. In most states, what has the neighbor
-      gained?
+      lane, without permission and under a claim of right. The owner uses it too. In most states,
+      what has the neighbor gained?
     options:
       - A prescriptive easement
       - A license

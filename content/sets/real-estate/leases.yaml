@@ -264,7 +264,8 @@ items:
     kind: mcq
     prompt: >-
       The owner of a 40-unit building that is not housing for older persons refuses to rent to
-      anyone with children. Which Fair Housing Act category does this violate?
+      anyone with children. On which basis does this discriminate in violation of the Fair Housing
+      Act?
     options:
       - Familial status
       - Marital status

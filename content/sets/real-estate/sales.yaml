@@ -147,32 +147,36 @@ items:
   - id: real-estate-sales-buyer-moves-in
     kind: mcq
     prompt: >-
-      Under an oral agreement to buy a cabin, a buyer pays half the price, moves in and builds
-      an addition. The seller refuses to convey. Which doctrine most helps the buyer?
+      A buyer moves into a new house bought from its builder. Within months, hidden faulty work
+      causes the foundation to crack. The builder did not know of the flaw and made no promises
+      about quality. In most states, what is the buyer's best claim?
     options:
-      - Part performance
-      - Accord and satisfaction
-      - Adverse possession
-      - Merger by deed
-    answer: Part performance
+      - Breach of the covenant of quiet enjoyment
+      - Breach of the duty to deliver marketable title
+      - Fraudulent concealment
+      - Breach of an implied warranty
+    answer: Breach of an implied warranty
     explanation: >-
-      Payment, possession and improvements let most courts enforce an oral land contract. Adverse
-      possession needs years of hostile occupancy, and this buyer entered by agreement.
-    authority: Common law, majority rule
+      In most states, a builder who sells a new home impliedly warrants that it is habitable and
+      built in a workmanlike way. Concealment requires knowledge of the defect, and promises about
+      title do not cover physical condition.
+    authority: Modern majority rule
   - id: real-estate-sales-seller-backs-out
     kind: mcq
     prompt: >-
-      A seller with a signed contract gets a higher offer and refuses to close. The buyer still
-      wants the house. Which remedy fits?
+      A buyer pays a $10,000 deposit on a $300,000 house. The seller, who has good title, refuses
+      to close because the house is now worth $325,000. The buyer wants money and has no other
+      loss. What may she recover in total?
     options:
-      - Liquidated damages
-      - Rescission
-      - Replevin
-      - Specific performance
-    answer: Specific performance
+      - $10,000
+      - $25,000
+      - $35,000
+      - $325,000
+    answer: $35,000
     explanation: >-
-      Each parcel is considered unique, so a court will order the seller to convey. Rescission
-      would cancel the deal that the buyer wants to keep.
+      She recovers her $10,000 deposit plus the $25,000 by which the market value exceeds the
+      price. Some states limit a buyer to the deposit and expenses, but only when a seller acting
+      in good faith cannot deliver title.
     authority: Common law, majority rule
   - id: real-estate-sales-loan-denied
     kind: mcq
