@@ -57,7 +57,9 @@ items:
     kind: term
     prompt: Marital deduction
     answer: The transfer tax allowance for property that passes to a spouse.
-    explanation: It defers tax until the second spouse dies.
+    explanation: >-
+      It defers tax until the second spouse dies, and it generally requires that the recipient
+      be a U.S. citizen.
     authority: 26 U.S.C. § 2056
   - id: probate-planning-annual-exclusion
     kind: term
@@ -166,8 +168,8 @@ items:
       - No, unless the bills predate his death
     answer: No, because her authority ended at his death
     explanation: >-
-      Every power of attorney ends when the principal dies. "Durable" means only that it survives
-      incapacity.
+      An ordinary power of attorney, durable or not, ends when the principal dies. "Durable" means
+      only that it survives incapacity.
     authority: Uniform Power of Attorney Act § 110
   - id: probate-planning-delayed-authority
     kind: mcq
