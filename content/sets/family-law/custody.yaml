@@ -303,7 +303,7 @@ items:
     explanation: >-
       Courts restrict parenting time only as far as safety requires. Termination would permanently
       end the relationship.
-    authority: Uniform Marriage and Divorce Act § 407
+    authority: Uniform Marriage and Divorce Act
   - id: family-law-custody-obligor-out-of-state
     kind: mcq
     prompt: >-

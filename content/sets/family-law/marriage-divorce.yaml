@@ -70,7 +70,7 @@ items:
     prompt: Putative spouse
     answer: A person who believed in good faith that an invalid marriage was valid.
     explanation: States that recognize the status give that person property or support rights.
-    authority: Uniform Marriage and Divorce Act § 209
+    authority: Uniform Marriage and Divorce Act
   - id: family-law-marriage-divorce-covenant-marriage
     kind: term
     prompt: Covenant marriage
@@ -244,17 +244,19 @@ items:
   - id: family-law-marriage-divorce-sister-state-decree
     kind: mcq
     prompt: >-
-      Both spouses take part in a divorce case, and the decree becomes final. Which constitutional
-      clause requires other states to honor it?
+      A husband appears with counsel in his wife's divorce case in another state, loses and does
+      not appeal. He then asks his home state's court to disregard the final decree because she
+      was never domiciled there. What is the result?
     options:
-      - Equal Protection
-      - Privileges and Immunities
-      - Supremacy
-      - Full Faith and Credit
-    answer: Full Faith and Credit
+      - He may relitigate domicile, because it is jurisdictional
+      - He is bound, because he took part in the first case
+      - He may relitigate if his state's divorce grounds are stricter
+      - He is bound only if he signed a settlement
+    answer: He is bound, because he took part in the first case
     explanation: >-
-      Each state must respect another state's valid judgments. The Supremacy Clause concerns conflicts
-      between federal and state law.
+      Full faith and credit bars a spouse who took part in the case from attacking its jurisdiction
+      in another state. Domicile is jurisdictional, but it stays open to challenge only by a spouse
+      who did not appear.
     authority: U.S. Const. art. IV, § 1
   - id: family-law-marriage-divorce-remarriage-question
     kind: mcq

@@ -251,7 +251,7 @@ items:
     explanation: >-
       Periodic alimony ordinarily ends on the recipient's remarriage. Lump-sum awards and property
       payments are the ones that continue.
-    authority: Uniform Marriage and Divorce Act § 316
+    authority: Uniform Marriage and Divorce Act
   - id: family-law-property-support-later-disability
     kind: mcq
     prompt: >-
@@ -266,7 +266,7 @@ items:
     explanation: >-
       Periodic support can be modified on a substantial change in circumstances. An equalization
       payment is part of the property division, which is final.
-    authority: Uniform Marriage and Divorce Act § 316
+    authority: Uniform Marriage and Divorce Act
   - id: family-law-property-support-alimony-tax
     kind: mcq
     prompt: >-
@@ -325,8 +325,8 @@ items:
   - id: family-law-property-support-hidden-account
     kind: mcq
     prompt: >-
-      A year after a divorce, a client learns that her former husband lied under oath to hide
-      a large marital account. What is her best course?
+      Four months after a divorce became final, a client learns that her former husband lied under
+      oath to hide a large marital account. What is her best course?
     options:
       - Move to modify for changed circumstances
       - File a new petition for divorce
