@@ -3,7 +3,6 @@ package main
 
 import (
 	"cmp"
-	"context"
 	"os"
 
 	"github.com/spf13/cobra"
@@ -14,7 +13,7 @@ import (
 const defaultServerURL = "http://127.0.0.1:8080"
 
 func main() {
-	process.Main(func(ctx context.Context) error { return newRootCommand().ExecuteContext(ctx) })
+	process.ExitOnError(newRootCommand().Execute())
 }
 
 func newRootCommand() *cobra.Command {

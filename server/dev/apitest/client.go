@@ -30,7 +30,10 @@ type Client struct {
 }
 
 // NewClient returns a Client without a token for the server at url.
-func NewClient(t testing.TB, url string) Client { return Client{t: t, URL: url, header: http.Header{}} }
+func NewClient(t testing.TB, url string) Client {
+	t.Helper()
+	return Client{t: t, URL: url, header: http.Header{}}
+}
 
 // NewGuest returns a Client without a token.
 func (s *Server) NewGuest() Client { return NewClient(s.t, s.URL) }

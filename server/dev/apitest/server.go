@@ -81,6 +81,7 @@ func (s *Server) run() {
 
 // RunInBackground calls run until the test ends, then waits for it and expects no error.
 func RunInBackground(t testing.TB, run func(context.Context) error) {
+	t.Helper()
 	ctx, cancel := context.WithCancel(context.Background())
 	result := make(chan error, 1)
 	go func() { result <- run(ctx) }()

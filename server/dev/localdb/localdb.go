@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pincite/server/internal/database"
 )
@@ -48,12 +49,12 @@ func Drop(ctx context.Context, databaseURL string) error {
 }
 
 func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
-	config, err := pgx.ParseConfig(databaseURL)
+	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
-	config.ConnectTimeout = connectTimeout
-	return config, nil
+	config.ConnConfig.ConnectTimeout = connectTimeout
+	return config.ConnConfig, nil
 }
 
 // executeOnServer formats a statement with the database name of config and runs it in the postgres database.

@@ -42,7 +42,7 @@ func (h *handlers) GetContent(w http.ResponseWriter, r *http.Request, params mod
 		h.writeError(w, r, err)
 		return
 	}
-	_, _ = io.Copy(w, reader)
+	_, _ = io.Copy(w, reader) //nolint:gosec // The server compressed these bytes itself.
 }
 
 func (h *handlers) PublishContent(w http.ResponseWriter, r *http.Request) {

@@ -57,7 +57,7 @@ func FuzzRequestBodyNeverCausesServerError(f *testing.F) {
 		"POST /auth/verify", "PUT /profile", "PUT /usage", "POST /reports", "POST /progress/reset", "POST /editor/publish",
 	}
 	for field, sample := range sampleRecords {
-		f.Add(uint8(slices.Index(routes, "POST "+sample.path)), fmt.Sprintf(`{%q:[%s]}`, field, sample.record))
+		f.Add("POST "+sample.path, fmt.Sprintf(`{%q:[%s]}`, field, sample.record))
 	}
 	publishBody, err := json.Marshal(model.PublishRequest{Bank: apitest.NewBank("a")})
 	require.NoError(f, err)
@@ -66,15 +66,18 @@ func FuzzRequestBodyNeverCausesServerError(f *testing.F) {
 		`{"examBuildsUsed":1,"examBuildsused":99999999999}`, `{"id":"00000000-0000-4000-8000-000000000001","reason":"typo","message":"a"}`,
 		`{"resetId":"00000000-0000-4000-8000-000000000001"}`, string(publishBody),
 	} {
-		f.Add(uint8(index+len(sampleRecords)), body)
+		f.Add(routes[index+len(sampleRecords)], body)
 	}
 	server := apitest.Start(f, func(options *app.Options) { options.Logger = slog.New(slog.DiscardHandler) })
 	credentials := server.SignInEditor().Credentials
 
-	f.Fuzz(func(t *testing.T, routeIndex uint8, body string) {
+	f.Fuzz(func(t *testing.T, route, body string) {
+		if !slices.Contains(routes, route) {
+			t.Skip("route takes no JSON body")
+		}
 		client := apitest.NewClient(t, server.URL)
 		client.Credentials = credentials
-		method, path, _ := strings.Cut(routes[int(routeIndex)%len(routes)], " ")
+		method, path, _ := strings.Cut(route, " ")
 		assert.Less(t, client.Send(method, path, body).Status, http.StatusInternalServerError)
 	})
 }

@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"math"
@@ -57,7 +58,8 @@ func (h *handlers) writeError(w http.ResponseWriter, r *http.Request, err error)
 		appError = apperror.New(model.ErrorCodeInternal, "internal server error")
 	}
 	status := statusByErrorCode[appError.Code]
-	if status >= http.StatusInternalServerError {
+	hasClientGone := errors.Is(err, context.Canceled)
+	if status >= http.StatusInternalServerError && !hasClientGone {
 		h.Logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
 	}
 	if appError.RetryAfter > 0 {

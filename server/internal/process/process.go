@@ -12,12 +12,16 @@ import (
 )
 
 // Main calls run with a context that SIGINT and SIGTERM cancel; a second signal ends the process at once.
-// If run fails, Main prints the error and exits with status 1.
 func Main(run func(ctx context.Context) error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	context.AfterFunc(ctx, stop)
 	err := run(ctx)
 	stop()
+	ExitOnError(err)
+}
+
+// ExitOnError prints err and exits with status 1, unless err is nil.
+func ExitOnError(err error) {
 	if err != nil {
 		fmt.Fprint(os.Stderr, plaintext.PrefixLines("", err.Error()))
 		os.Exit(1)

@@ -88,12 +88,12 @@ func decodeValidAttempts(body []byte) (batch Batch[model.Attempt], ok bool) {
 		request.Attempts == nil || len(request.Attempts) > MaxBatchSize || request.ResetGeneration < 0 {
 		return batch, false
 	}
-	maxItemIDLength := int(*contract.LoadDocument().Components.Schemas["Attempt"].Value.Properties["itemId"].Value.MaxLength)
+	maxItemIDLength := *contract.LoadDocument().Components.Schemas["Attempt"].Value.Properties["itemId"].Value.MaxLength
 	batch = Batch[model.Attempt]{Records: make([]model.Attempt, len(request.Attempts)), ResetGeneration: request.ResetGeneration}
 	for index, fields := range request.Attempts {
 		id, err := contract.ParseUUID(fields.ID)
 		if err != nil || fields.Correct == nil || fields.AnsweredAt == nil || !fields.Mode.Valid() ||
-			fields.ItemID == "" || len(fields.ItemID) > maxItemIDLength || strings.ContainsRune(fields.ItemID, 0) {
+			fields.ItemID == "" || uint64(len(fields.ItemID)) > maxItemIDLength || strings.ContainsRune(fields.ItemID, 0) {
 			return batch, false
 		}
 		attempt := fields.Attempt
