@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { findSetRow, getButton } from './learner';
+import { getButton } from './learner';
 
 // Steps that involve the Paywall and dev/FakeBilling.ts.
 
@@ -9,17 +9,20 @@ export const PREMIUM_VALUES = {
 };
 
 export function getLockedSetRows(page: Page) {
-  return page.getByRole('button', { name: / items, .*Premium/i });
+  return page.getByRole('button', { name: / items, locked, Premium$/ });
 }
 
 export async function expectPaywall(page: Page): Promise<void> {
   await expect(page.getByRole('heading', { name: /for one payment/ })).toBeVisible();
 }
 
-/** From Study: taps the locked set with `title`. */
-export async function openPaywall(page: Page, title: string): Promise<void> {
-  await (await findSetRow(page, title)).click();
+/** From Study: taps the first locked set, and returns its title. */
+export async function openPaywall(page: Page): Promise<string> {
+  const row = getLockedSetRows(page).first();
+  const [title] = (await row.innerText()).split('\n');
+  await row.click();
   await expectPaywall(page);
+  return title;
 }
 
 /** On the Paywall: buys Premium, after which the app opens what the learner had tapped. */
@@ -30,7 +33,7 @@ export async function buyPremium(page: Page): Promise<void> {
 
 /** From Study: buys Premium through the first locked set, and returns to Study. */
 export async function unlockPremium(page: Page): Promise<void> {
-  await getLockedSetRows(page).first().click();
+  await openPaywall(page);
   await buyPremium(page);
   await getButton(page, 'Back').click();
 }

@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures';
+import { fetchContent, getButton, startAsGuest } from './support/learner';
+import {
+  buyPremium,
+  getLockedSetRows,
+  openPaywall,
+  scriptFakeStore,
+  uninstallApp,
+} from './support/premium';
+
+async function expectAllSetsUnlocked(page: Page): Promise<void> {
+  await expect(page.getByRole('button', { name: / items, 0% mastered/ }).first()).toBeVisible();
+  await expect(getLockedSetRows(page)).toHaveCount(0);
+}
+
+test.beforeEach(async ({ page }) => {
+  await startAsGuest(page);
+});
+
+test('acceptance 2: a free learner who opens a premium set sees the Paywall', async ({
+  page,
+  stack,
+}) => {
+  const { items } = await fetchContent(stack.apiUrl);
+  await openPaywall(page);
+  const itemCount = items.length.toLocaleString('en-US');
+  await expect(page.getByText(`All ${itemCount} questions and terms`)).toBeVisible();
+  await expect(getButton(page, 'Buy for $19.99')).toBeVisible();
+});
+
+test('acceptance 9: a purchase unlocks all sets, and Restore unlocks them after a reinstall', async ({
+  page,
+}) => {
+  const title = await openPaywall(page);
+  await buyPremium(page);
+  await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expectAllSetsUnlocked(page);
+
+  await uninstallApp(page);
+  await startAsGuest(page);
+  await openPaywall(page);
+  await getButton(page, 'Restore purchase').click();
+  await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expectAllSetsUnlocked(page);
+});
+
+test('a pending purchase that clears unlocks Premium at the next launch', async ({ page }) => {
+  await scriptFakeStore(page, 'Pending');
+  await openPaywall(page);
+  await getButton(page, /^Buy for /).click();
+  await expect(page.getByText(/Your purchase is pending/)).toBeVisible();
+
+  await scriptFakeStore(page, 'Owned');
+  await page.reload();
+  await expect(page.getByText('Premium is unlocked. Thank you!')).toBeVisible();
+  await expectAllSetsUnlocked(page);
+});
+
+test('the Paywall opened offline gets its price on reconnect', async ({ page, context }) => {
+  await context.setOffline(true);
+  await openPaywall(page);
+  await expect(page.getByText(/Connect to buy or restore Premium/)).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(getButton(page, 'Buy for $19.99')).toBeVisible();
+});
