@@ -75,14 +75,14 @@ items:
     answer: The rule that staff who investigate or prosecute a case may not help to decide it.
     explanation: It does not apply to the heads of the agency themselves.
     authority: 5 U.S.C. § 554(d)
-  - id: administrative-law-adjudication-licensing
+  - id: administrative-law-adjudication-recommended-decision
     kind: term
-    prompt: Licensing
+    prompt: Recommended decision
     answer: >-
-      The agency process of granting, renewing, suspending or revoking permission to engage in
-      an activity.
-    explanation: The APA treats it as a form of adjudication.
-    authority: 5 U.S.C. § 551(6)-(9)
+      A hearing officer's proposed ruling that has no effect until the agency itself acts on it.
+    explanation: >-
+      It is used when the agency has the record sent up so that it can decide the case itself.
+    authority: 5 U.S.C. § 557(b)
   - id: administrative-law-adjudication-civil-penalty
     kind: term
     prompt: Civil penalty

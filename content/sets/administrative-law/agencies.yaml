@@ -281,21 +281,22 @@ items:
       A request must reasonably describe existing records. An agency need not answer questions,
       create records or supply future ones.
     authority: 5 U.S.C. § 552(a)(3)(A)
-  - id: administrative-law-agencies-nonlawyer-representative
+  - id: administrative-law-agencies-fee-waiver
     kind: mcq
     prompt: >-
-      A paralegal is asked to represent a claimant at a federal agency hearing. What determines
-      whether a nonlawyer may do so?
+      Which requester has the strongest claim to a public-interest waiver of fees under the Freedom
+      of Information Act?
     options:
-      - The claimant's written consent alone
-      - The statutes and regulations that govern practice before that agency
-      - A general right given to nonlawyers by the APA
-      - The paralegal's holding a national certification
-    answer: The statutes and regulations that govern practice before that agency
+      - A student who is curious about an agency but cannot afford the fees
+      - A contractor that wants to learn a competitor's pricing
+      - A nonprofit that will publish a study of how the agency awards its grants
+      - A litigant who wants evidence for a private contract suit
+    answer: A nonprofit that will publish a study of how the agency awards its grants
     explanation: >-
-      Each agency's governing law decides who may appear, and the Social Security Administration,
-      for one, admits qualified nonlawyers. The APA itself neither grants nor denies that right.
-    authority: 5 U.S.C. § 555(b); Sperry v. Florida, 373 U.S. 379 (1963)
+      Fees are waived or reduced when disclosure will add significantly to public understanding
+      of government and is not mainly for the requester's commercial benefit. Inability to pay
+      is not a ground by itself.
+    authority: 5 U.S.C. § 552(a)(4)(A)(iii)
   - id: administrative-law-agencies-quasi-legislative
     kind: mcq
     prompt: Which agency action is quasi-legislative?
@@ -340,7 +341,7 @@ items:
       A claimant files a charge with the Equal Employment Opportunity Commission and obtains a
       right-to-sue notice. No agency trial is required before the lawsuit.
     authority: 42 U.S.C. § 2000e-5(e)(1), (f)(1)
-  - id: administrative-law-agencies-postal-truck
+  - id: administrative-law-agencies-undecided-tort-claim
     kind: mcq
     prompt: >-
       A client presented a timely Federal Tort Claims Act claim to the Postal Service seven months

@@ -138,21 +138,22 @@ items:
     explanation: >-
       The statute exempts those functions, along with matters of agency management and personnel.
     authority: 5 U.S.C. § 553(a)
-  - id: administrative-law-rulemaking-watching-for-proposal
+  - id: administrative-law-rulemaking-exempt-rule
     kind: mcq
     prompt: >-
-      A client wants to know as soon as a federal agency officially proposes a new safety rule.
-      Which publication should the paralegal monitor?
+      A federal agency has no good cause to skip notice and comment. Which binding rule does the
+      APA still let it adopt without them?
     options:
-      - The Federal Register
-      - The United States Statutes at Large
-      - The Congressional Record
-      - The Code of Federal Regulations
-    answer: The Federal Register
+      - A rule on where to file applications
+      - A rule that lowers a pollution limit slightly
+      - A rule that requires a new product warning label
+      - A rule that adds a qualification for holding a license
+    answer: A rule on where to file applications
     explanation: >-
-      Proposed rules are published in the Federal Register, which appears each business day. The
-      Code of Federal Regulations collects only rules that have been adopted.
-    authority: 5 U.S.C. § 553(b)
+      Rules of agency organization, procedure or practice are exempt from notice and comment.
+      A new qualification for a license changes substantive rights, even though it is applied
+      during an agency procedure.
+    authority: 5 U.S.C. § 553(b)(A)
   - id: administrative-law-rulemaking-who-may-comment
     kind: mcq
     prompt: >-

@@ -106,7 +106,7 @@ items:
       Spouses may file a single joint petition, but they are not required to. The spouse who does
       not file gets no discharge of his or her own.
     authority: 11 U.S.C. §§ 301, 302
-  - id: bankruptcy-starting-a-case-judge-tenure
+  - id: bankruptcy-starting-a-case-judge-appointment
     kind: tf
     prompt: >-
       Bankruptcy judges take office through nomination by the President and confirmation by the
@@ -327,21 +327,22 @@ items:
       Venue lies where the debtor lived for the longest part of the 180 days before filing. She
       spent 120 of those days in the former district and only 60 in the new one.
     authority: 28 U.S.C. § 1408(1)
-  - id: bankruptcy-starting-a-case-public-filing
+  - id: bankruptcy-starting-a-case-document-for-trustee
     kind: mcq
     prompt: >-
-      A paralegal is preparing a bankruptcy document for the public docket. How may the debtor's
-      Social Security number appear in it?
+      A consumer's Chapter 7 meeting of creditors is three weeks away. What does the Code require
+      the debtor to give the trustee at least seven days before it?
     options:
-      - In full, if it is filed electronically
-      - As the first five digits only
-      - In full, if the debtor is an adult
-      - As the last four digits only
-    answer: As the last four digits only
+      - A certificate from a financial management course
+      - A certified appraisal of all household goods
+      - The latest federal income tax return
+      - A current report from a credit reporting agency
+    answer: The latest federal income tax return
     explanation: >-
-      Public filings may show only the last four digits. The full number is submitted on a separate
-      statement that is kept off the public docket.
-    authority: Fed. R. Bankr. P. 9037(a), 1007(f)
+      The debtor must provide the most recent federal income tax return, or a transcript of it,
+      and risks dismissal by failing to. The financial management course is a condition of discharge
+      and may be completed after the meeting.
+    authority: 11 U.S.C. § 521(e)(2)
   - id: bankruptcy-starting-a-case-independent-preparer
     kind: mcq
     prompt: >-

@@ -117,16 +117,15 @@ items:
       The facts of the relationship decide whether it is an agency. A disclaimer is evidence,
       but it does not override consent to act for another under that person's control.
     authority: Restatement (Third) of Agency § 1.02
-  - id: business-organizations-agency-own-torts
+  - id: business-organizations-agency-collected-money
     kind: tf
     prompt: >-
-      An agent who commits fraud on a customer is personally liable even if the principal ordered
-      it.
+      An agent who collects money for a principal must keep records of it and account for it.
     answer: true
     explanation: >-
-      Agents answer for their own torts whether or not they acted with authority. The principal
-      may be liable too, but that does not release the agent.
-    authority: Restatement (Third) of Agency § 7.01
+      Unless they agree otherwise, an agent must keep and give accounts of what is received and
+      paid out for the principal. The agent also may not treat the money as the agent's own.
+    authority: Common law of agency, duty to account
   - id: business-organizations-agency-keeping-part
     kind: tf
     prompt: >-

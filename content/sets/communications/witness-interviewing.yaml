@@ -109,16 +109,17 @@ items:
       The privilege covers communications with the client, not with outside witnesses. The paralegal's
       notes may be work product, but the witness can be asked what was said.
     authority: Hickman v. Taylor, 329 U.S. 495 (1947)
-  - id: communications-witness-interviewing-own-copy
+  - id: communications-witness-interviewing-report-contents
     kind: tf
     prompt: >-
-      In a federal civil case, a witness may obtain on request a copy of his or her own signed
-      statement about the matter.
+      A paralegal's report of a witness interview should assess how the witness is likely to come
+      across to a jury.
     answer: true
     explanation: >-
-      Any person may obtain his or her own previous statement without a special showing. The interviewer
-      should expect that it may reach the other side.
-    authority: Fed. R. Civ. P. 26(b)(3)(C)
+      The lawyer may not meet the witness for months and needs to know how clear and believable
+      the person is. The assessment belongs in the report to the lawyer, not in the statement
+      that the witness signs.
+    authority: Standard interviewing practice
   - id: communications-witness-interviewing-other-side
     kind: tf
     prompt: >-
@@ -170,20 +171,20 @@ items:
       The question assumes nothing and uses no loaded word. "Smashed" suggests high speed, and
       "the broken headlight" implies that there was one.
     authority: Standard interviewing practice
-  - id: communications-witness-interviewing-secondhand
+  - id: communications-witness-interviewing-phone-video
     kind: mcq
     prompt: >-
-      A witness says, "The manager knew about the leak for weeks." What should the paralegal ask
-      next?
+      During an interview, a bystander mentions that she filmed the collision on her phone. What
+      is the best request to make?
     options:
-      - '"Can we say it was about a month?"'
-      - '"How do you know that?"'
-      - '"Will you repeat that at trial?"'
-      - '"So the manager was negligent?"'
-    answer: '"How do you know that?"'
+      - Send the video and then delete it from the phone
+      - Post the video online so that the firm can download it
+      - Keep the video and send an unedited copy
+      - Trim the video to the moment of impact and send that
+    answer: Keep the video and send an unedited copy
     explanation: >-
-      The lawyer needs to know whether the witness observed this, heard it from someone or assumed
-      it. The answer may also lead to a better witness.
+      The original should stay intact, and the firm needs a complete copy. Trimming removes context
+      and invites a claim that the recording was altered.
     authority: Standard interviewing practice
   - id: communications-witness-interviewing-recording
     kind: mcq
@@ -314,18 +315,21 @@ items:
       Each witness is a source of further leads, and a case may last longer than an address. Opinions
       about who should win are not evidence.
     authority: Standard interviewing practice
-  - id: communications-witness-interviewing-memo-entry
+  - id: communications-witness-interviewing-declines-to-sign
     kind: mcq
-    prompt: Which entry in an interview memo is an observation and not a conclusion?
+    prompt: >-
+      A witness reads her typed statement and agrees that it is accurate, but she will not sign
+      anything. What should the paralegal do?
     options:
-      - The witness plainly dislikes our client.
-      - The witness will do badly in front of a jury.
-      - The witness was lying about the time.
-      - The witness paused and checked her phone before giving the time.
-    answer: The witness paused and checked her phone before giving the time.
+      - Sign her name for her and add the paralegal's initials
+      - Warn her that refusing to sign can be punished as contempt
+      - Discard it, since an unsigned statement has no use
+      - Note on it that she read it, called it accurate and declined to sign
+    answer: Note on it that she read it, called it accurate and declined to sign
     explanation: >-
-      The entry reports conduct that anyone present could have seen. Impressions are useful too,
-      but they should be labeled and supported by such details.
+      A dated note preserves the fact that the witness reviewed and agreed with the account. An
+      unsigned statement is still useful for evaluating the case and refreshing her memory, and
+      she has no duty to sign it.
     authority: Standard interviewing practice
   - id: communications-witness-interviewing-expert-preparation
     kind: mcq

@@ -198,21 +198,21 @@ items:
       person cannot understand the transaction or act reasonably in it. Showing only that alcohol
       affected her judgment is not enough.
     authority: Restatement (Second) of Contracts § 16
-  - id: contracts-defenses-sales-talk
+  - id: contracts-defenses-threat-before-signing
     kind: mcq
     prompt: >-
-      A car seller makes four statements that turn out to be untrue. Which one best supports a
-      buyer's claim of fraud?
+      A debtor signs a repayment agreement after the creditor makes a threat. Which threat is
+      least likely to support a defense of duress?
     options:
-      - '"At this price, the car is a real bargain."'
-      - '"This is the best car on the lot."'
-      - '"This car has never been in a collision."'
-      - '"You will love the way this car handles on the highway."'
-    answer: '"This car has never been in a collision."'
+      - To reveal an embarrassing secret to the debtor's family
+      - To damage the debtor's car
+      - To sue on a claim that it believes is valid
+      - To have the debtor prosecuted for theft
+    answer: To sue on a claim that it believes is valid
     explanation: >-
-      Fraud requires a false assertion of fact, such as a car's accident history. Calling a car
-      the best or a bargain is opinion, or puffery, on which a buyer cannot justifiably rely.
-    authority: Restatement (Second) of Contracts §§ 159, 168
+      A good-faith threat to bring a civil suit is not improper. A threat of criminal prosecution
+      made to obtain an agreement is improper even if the debtor is guilty.
+    authority: Restatement (Second) of Contracts § 176
   - id: contracts-defenses-switched-paper
     kind: mcq
     prompt: >-

@@ -309,22 +309,21 @@ items:
       The reasonable person test is preferred for matters such as mechanical fitness or commercial
       quality.
     authority: Restatement (Second) of Contracts § 228
-  - id: contracts-performance-and-breach-three-days-late
+  - id: contracts-performance-and-breach-missed-progress-payment
     kind: mcq
     prompt: >-
-      A contract to repave a lot sets a completion date but does not suggest that the date is
-      critical. The paver finishes three days late, causing the owner a small loss. What are the
-      owner's rights?
+      Midway through a building project, the owner refuses without excuse to make a large progress
+      payment that is due. The builder is not in breach. What may the builder do?
     options:
-      - The owner may rescind the contract
-      - The owner may refuse to pay anything for the work
-      - The owner must pay but may recover for the delay
-      - The owner must pay and has no claim for the delay
-    answer: The owner must pay but may recover for the delay
+      - Suspend work until the payment is made
+      - Tear out the work that is unpaid
+      - Switch to cheaper materials to cover the loss
+      - Only finish the job and then sue for the price
+    answer: Suspend work until the payment is made
     explanation: >-
-      A short delay is a minor breach unless the contract or the circumstances make time of the
-      essence. It supports damages but does not excuse payment.
-    authority: Restatement (Second) of Contracts §§ 241, 242
+      An uncured material failure to perform suspends the other party's remaining duties. The
+      builder would have to keep working, and claim damages, only if the breach were minor.
+    authority: Restatement (Second) of Contracts § 237
   - id: contracts-performance-and-breach-habitual-lateness
     kind: mcq
     prompt: >-

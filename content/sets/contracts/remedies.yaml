@@ -94,16 +94,16 @@ items:
       Contract remedies compensate and do not punish, even for an intentional breach. Punitive
       damages require conduct that is also a tort for which they are allowed.
     authority: Restatement (Second) of Contracts § 355
-  - id: contracts-remedies-fee-clause
+  - id: contracts-remedies-damages-exclusion
     kind: tf
     prompt: >-
-      In most states, the winner of a contract suit pays its own attorney's fees unless a statute
-      or the contract provides otherwise.
+      A clause in a negotiated contract between two businesses that excludes consequential damages
+      is generally enforceable.
     answer: true
     explanation: >-
-      This is the American rule. It is the reason that many contracts include a clause awarding
-      fees to the prevailing party.
-    authority: Common law, American rule
+      Parties may allocate the risk of commercial loss by agreement. Courts enforce such an exclusion
+      unless it is unconscionable.
+    authority: Common law, majority rule; UCC § 2-719(3)
   - id: contracts-remedies-upset-customer
     kind: tf
     prompt: >-

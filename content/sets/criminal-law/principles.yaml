@@ -96,7 +96,7 @@ items:
       Motive is the reason for acting, and it is usually not an element. It can be useful evidence
       of identity or of the mental state that is an element.
     authority: Common law, majority rule
-  - id: criminal-law-principles-victim-control
+  - id: criminal-law-principles-victim-at-sentencing
     kind: tf
     prompt: >-
       The victim of a federal crime has a right to be reasonably heard at a public sentencing
@@ -331,19 +331,22 @@ items:
       The prosecution must prove every fact necessary to the crime beyond a reasonable doubt.
       The standard does not demand the elimination of every imaginable doubt.
     authority: In re Winship, 397 U.S. 358 (1970)
-  - id: criminal-law-principles-code-status
+  - id: criminal-law-principles-unopened-package
     kind: mcq
-    prompt: What is the legal status of the Model Penal Code?
+    prompt: >-
+      A courier believes it highly likely that a package holds illegal drugs and deliberately
+      avoids finding out. In federal court, which doctrine lets a jury find that he acted knowingly?
     options:
-      - A proposal that binds only where a legislature enacts it
-      - A federal statute that governs prosecutions in every state court
-      - A compact that all the states have ratified
-      - A set of rules issued by the Supreme Court
-    answer: A proposal that binds only where a legislature enacts it
+      - Criminal negligence
+      - Transferred intent
+      - Strict liability
+      - Willful blindness
+    answer: Willful blindness
     explanation: >-
-      The American Law Institute drafted it as a model, and many states have borrowed from it.
-      It is not federal law, which is found mainly in title 18 of the United States Code.
-    authority: Model Penal Code
+      A person who believes that a fact is highly probable and takes deliberate steps to avoid
+      learning it is treated as knowing it. Negligence, a failure to notice a risk, falls short
+      of knowledge.
+    authority: Doctrine of willful blindness, federal case law
   - id: criminal-law-principles-addiction-statute
     kind: mcq
     prompt: >-

@@ -221,21 +221,22 @@ items:
       The rule's only command is prompt notice, which lets the sender seek protection. Other law
       may require return or sequestration, but silently deleting the memo does not comply.
     authority: ABA Model Rule 4.4(b)
-  - id: ethics-confidentiality-own-error
+  - id: ethics-confidentiality-draft-with-comments
     kind: mcq
     prompt: >-
-      A paralegal realizes that she has just sent a client's medical summary to the wrong email
-      address. What is her best first step?
+      A paralegal is about to email opposing counsel a draft contract in which the lawyer and
+      the client exchanged comments on strategy. What should the paralegal do first?
     options:
-      - Recall the message and treat the matter as closed
-      - Ask the client to sign a consent with yesterday's date on it
-      - Wait to see whether the recipient replies
-      - Tell the supervising lawyer so that the firm can limit the harm
-    answer: Tell the supervising lawyer so that the firm can limit the harm
+      - Mark the file as read-only and give it a new name
+      - Encrypt the email so that only opposing counsel can open it
+      - Remove the comments and other hidden data from the copy to be sent
+      - Switch to a view that does not display the comments
+    answer: Remove the comments and other hidden data from the copy to be sent
     explanation: >-
-      The lawyer must decide how to retrieve the material and what to tell the client, and delay
-      makes both harder. A recall often fails and does not replace reporting the error.
-    authority: ABA Model Rules 1.4 and 1.6(c)
+      A firm must make reasonable efforts to prevent accidental disclosure, which includes cleaning
+      a working draft before it goes out. Changing the view leaves the comments in the file, where
+      the recipient can display them.
+    authority: ABA Model Rule 1.6(c)
   - id: ethics-confidentiality-fee-suit
     kind: mcq
     prompt: >-

@@ -32,14 +32,12 @@ items:
     answer: The obligation to pursue a client's matter promptly and with commitment.
     explanation: Procrastination can breach it even when no deadline is missed.
     authority: ABA Model Rule 1.3
-  - id: ethics-supervision-and-discipline-malpractice
+  - id: ethics-supervision-and-discipline-admonition
     kind: term
-    prompt: Legal malpractice
-    answer: >-
-      A civil claim for loss caused by a lawyer's failure to meet the professional standard of
-      care.
-    explanation: Missed deadlines are a common basis for it.
-    authority: Common law, majority rule
+    prompt: Admonition
+    answer: A private declaration that a lawyer acted improperly, used for minor misconduct.
+    explanation: It is the mildest form of discipline and is also called a private reprimand.
+    authority: State lawyer disciplinary rules
   - id: ethics-supervision-and-discipline-case-within-case
     kind: term
     prompt: Case within a case

@@ -259,22 +259,21 @@ items:
       A paralegal must make nonlawyer status clear and correct a mistake as soon as it appears.
       Avoiding advice is not enough, because the client may give undue weight to anything said.
     authority: NALA Code of Ethics
-  - id: ethics-unauthorized-practice-signing-pleading
+  - id: ethics-unauthorized-practice-graduate-awaiting-oath
     kind: mcq
     prompt: >-
-      A lawyer gives an experienced paralegal a signature stamp and tells her to draft, stamp
-      and file routine complaints, which the lawyer will not read. Is this proper?
+      A law school graduate working at a firm has passed the bar exam but has not been admitted.
+      No special practice rule applies. May she advise clients on her own?
     options:
-      - Yes, if the complaints follow a standard form
-      - No, because the lawyer must review each complaint
-      - Yes, because the lawyer authorized the use of the stamp
-      - No, because a paralegal may not draft a complaint
-    answer: No, because the lawyer must review each complaint
+      - No, because a new lawyer must first work a year under supervision
+      - Yes, because she has passed the bar exam
+      - No, because she is not yet licensed to practice
+      - Yes, if the clients consent in writing
+    answer: No, because she is not yet licensed to practice
     explanation: >-
-      A lawyer's signature vouches for a pleading, and that judgment cannot be delegated. Drafting
-      is proper paralegal work, but a stamp used without review leaves the paralegal practicing
-      law.
-    authority: ABA Model Rule 5.5(a); Fed. R. Civ. P. 11(b)
+      The right to practice comes from admission, not from a degree or a passing score. Until
+      she is admitted, she may do only the supervised work that any nonlawyer may do.
+    authority: ABA Model Rule 5.5
   - id: ethics-unauthorized-practice-form-business
     kind: mcq
     prompt: >-

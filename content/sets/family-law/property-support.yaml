@@ -322,21 +322,22 @@ items:
       Unconscionability combined with lack of fair disclosure defeats an agreement. Getting less
       than the law would give is the ordinary effect of one.
     authority: Uniform Premarital Agreement Act § 6
-  - id: family-law-property-support-hidden-account
+  - id: family-law-property-support-health-coverage
     kind: mcq
     prompt: >-
-      Four months after a divorce became final, a client learns that her former husband lied under
-      oath to hide a large marital account. What is her best course?
+      A client is covered by her husband's group health plan at a large private employer. If she
+      gives timely notice and pays the premiums, for up to how long does federal law let her keep
+      that coverage after the divorce?
     options:
-      - Move to modify for changed circumstances
-      - File a new petition for divorce
-      - Seek an annulment of the marriage
-      - Move to reopen the judgment for fraud
-    answer: Move to reopen the judgment for fraud
+      - 60 days
+      - 36 months
+      - 18 months
+      - Five years
+    answer: 36 months
     explanation: >-
-      Fraud is a ground for relief from a final property division, within the state's time limit.
-      Changed circumstances justify modifying support, not property.
-    authority: State rules on relief from judgment
+      Under COBRA, divorce is a qualifying event that allows up to 36 months of continued coverage.
+      The 18-month period applies when coverage is lost because employment ends or hours are cut.
+    authority: 29 U.S.C. §§ 1162(2)(A)(iv), 1163(3)
   - id: family-law-property-support-injury-award
     kind: mcq
     prompt: >-

@@ -79,7 +79,7 @@ items:
       The tracking of successive drafts so that the current and earlier ones can be identified.
     explanation: It keeps a superseded draft from being signed or filed.
     authority: Standard office technology
-  - id: judgment-billing-technology-market-rates
+  - id: judgment-billing-technology-hourly-rate-components
     kind: tf
     prompt: >-
       A firm's hourly rate for a paralegal normally covers overhead and profit as well as the
@@ -205,7 +205,7 @@ items:
       Timekeepers record actual time, and the billing attorney decides what to charge. Cutting
       it silently hides what the work really takes.
     authority: Standard billing practice
-  - id: judgment-billing-technology-cost-markup
+  - id: judgment-billing-technology-overhead-expense
     kind: mcq
     prompt: Which expense is overhead that a firm ordinarily may not bill to a client as a cost?
     options:
@@ -263,7 +263,7 @@ items:
       A drawn shape hides text from view without deleting it. A redaction tool removes the data,
       and the result should be tested.
     authority: Standard office technology
-  - id: judgment-billing-technology-personal-identifiers
+  - id: judgment-billing-technology-child-in-filing
     kind: mcq
     prompt: >-
       A paralegal is preparing a public filing in a federal civil case that mentions a nine-year-old
@@ -293,7 +293,7 @@ items:
       The system generates this notice when a filing is docketed. A certificate of service is
       the filer's own statement and proves nothing about receipt by the court.
     authority: Federal CM/ECF practice
-  - id: judgment-billing-technology-generated-citations
+  - id: judgment-billing-technology-table-after-edits
     kind: mcq
     prompt: >-
       Software generates a brief's table of authorities. The attorney then adds three pages to

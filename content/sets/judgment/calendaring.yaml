@@ -78,16 +78,16 @@ items:
     answer: A firm's collection of model documents kept for reuse.
     explanation: Each model must be checked against current law before use.
     authority: Standard law-office practice
-  - id: judgment-calendaring-software-excuse
+  - id: judgment-calendaring-after-judgment
     kind: tf
     prompt: >-
-      A lawyer is relieved of responsibility for a missed deadline if a paralegal entered the
-      wrong date.
+      Once judgment is entered in a client's favor, the case has no more deadlines to calendar.
     answer: false
     explanation: >-
-      The lawyer must supervise delegated work and remains responsible to the client. That is
-      why firms have dates checked twice.
-    authority: ABA Model Rule 1.3; ABA Model Rule 5.3
+      Entry of judgment starts several new periods, including those for costs, attorney's fees
+      and an appeal. In federal court, a motion for attorney's fees is ordinarily due within 14
+      days.
+    authority: Fed. R. Civ. P. 54(d)(2)(B)
   - id: judgment-calendaring-settlement-talks
     kind: tf
     prompt: Ongoing settlement talks ordinarily stop the statute of limitations from running.
@@ -104,7 +104,7 @@ items:
       A missed response by the other side may call for a motion or give the client an advantage.
       No one will notice unless the date is tracked.
     authority: Standard law-office practice
-  - id: judgment-calendaring-emails-in-file
+  - id: judgment-calendaring-email-attachments
     kind: tf
     prompt: When an email is saved to a matter's file, its attachments should be kept with it.
     answer: true

@@ -90,7 +90,7 @@ items:
       A fallacy shows that the argument fails to prove the conclusion. The conclusion may still
       be true for other reasons.
     authority: Standard logic
-  - id: judgment-logic-sincere-witness
+  - id: judgment-logic-interested-witness
     kind: tf
     prompt: A witness who has a stake in the outcome may still be giving an accurate account.
     answer: true

@@ -77,7 +77,7 @@ items:
       Describes a precedent that matches the present case in every material fact and issue.
     explanation: Such a case leaves the other side little room to distinguish it.
     authority: Standard legal analysis
-  - id: judgment-reading-cases-first-named-party
+  - id: judgment-reading-cases-appellee-label
     kind: tf
     prompt: >-
       When an opinion refers to "the appellee," it means the party who was the defendant at trial.
@@ -179,7 +179,7 @@ items:
       Opinions often recite arguments before rejecting them. The reader must go on to find the
       court's own view.
     authority: Standard legal analysis
-  - id: judgment-reading-cases-editor-summary
+  - id: judgment-reading-cases-reversed-summary-judgment
     kind: mcq
     prompt: >-
       A newsletter sums up an appeal as "tenant wins." The opinion reverses a summary judgment
@@ -194,7 +194,7 @@ items:
       The reversal means only that a real dispute of fact requires a trial. A court reviewing
       summary judgment does not decide which witnesses to believe.
     authority: Fed. R. Civ. P. 56(a)
-  - id: judgment-reading-cases-earlier-case-rejected
+  - id: judgment-reading-cases-limited-to-facts
     kind: mcq
     prompt: >-
       A state supreme court writes that one of its earlier decisions is "limited to its facts."
@@ -254,7 +254,7 @@ items:
       Lower courts look for the narrowest position supporting the result. Seniority gives an opinion
       no extra weight.
     authority: Marks v. United States, 430 U.S. 188 (1977)
-  - id: judgment-reading-cases-review-denied
+  - id: judgment-reading-cases-argument-not-raised
     kind: mcq
     prompt: >-
       An appellate court affirms and says, "Appellant did not raise this argument below, so we

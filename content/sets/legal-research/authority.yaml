@@ -222,7 +222,7 @@ items:
       A district court must follow the court of appeals for its own circuit, and Illinois is in
       the Seventh. A state supreme court does not bind federal courts on federal law.
     authority: 28 U.S.C. § 41; Doctrine of stare decisis
-  - id: legal-research-authority-statute-after-case
+  - id: legal-research-authority-interpreted-statute
     kind: mcq
     prompt: >-
       A state statute governs a client's issue, and the state's highest court has since interpreted
@@ -299,21 +299,22 @@ items:
       In general a published panel decision binds later panels until the court sitting en banc
       or the Supreme Court changes the rule. Equal rank does not let one panel overrule another.
     authority: Law-of-the-circuit doctrine
-  - id: legal-research-authority-cert-denied
+  - id: legal-research-authority-regional-circuit-in-state-court
     kind: mcq
     prompt: >-
-      The U.S. Supreme Court denies certiorari in a case decided by the Fourth Circuit. What does
-      the denial mean for a researcher?
+      A state trial court faces a federal constitutional question that only the federal court
+      of appeals for its region has decided. In most states, what weight does that decision carry?
     options:
-      - It approves the result only
-      - It makes the decision binding nationwide
-      - It says nothing about the merits
-      - It strips the decision of precedential force
-    answer: It says nothing about the merits
+      - It may not be cited in the state court
+      - It binds the state court if it was published
+      - It binds the state court under the Supremacy Clause of Article VI
+      - It may persuade the state court but does not bind it
+    answer: It may persuade the state court but does not bind it
     explanation: >-
-      A denial means only that the Court chose not to hear the case. The decision remains binding
-      in the Fourth Circuit and merely persuasive elsewhere.
-    authority: United States v. Carver, 260 U.S. 482 (1923)
+      In most states, the only federal court whose rulings on federal law bind state courts is
+      the U.S. Supreme Court. The Supremacy Clause makes federal law supreme, but it does not
+      place state courts under the federal circuits.
+    authority: Hierarchy of authority, majority rule
   - id: legal-research-authority-when-to-stop
     kind: mcq
     prompt: Which is the best sign that research on an issue is complete?

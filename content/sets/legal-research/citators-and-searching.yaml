@@ -25,11 +25,13 @@ items:
       it.
     explanation: The best known are Shepard's on Lexis and KeyCite on Westlaw.
     authority: Legal research convention
-  - id: legal-research-citators-and-searching-direct-history
+  - id: legal-research-citators-and-searching-citing-reference
     kind: term
-    prompt: Direct history
-    answer: The earlier and later rulings in the same litigation as the case being checked.
-    explanation: It shows whether the decision was affirmed, reversed or vacated.
+    prompt: Citing reference
+    answer: >-
+      Any later case, brief or article that mentions the authority being checked, favorably or
+      not.
+    explanation: A list of them is a way to find newer cases on the same point.
     authority: Legal research convention
   - id: legal-research-citators-and-searching-negative-treatment
     kind: term

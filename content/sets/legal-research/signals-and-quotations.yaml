@@ -256,20 +256,22 @@ items:
       A changed letter is enclosed in square brackets. Parentheses would look like part of the
       original text.
     authority: The Bluebook, Rule 5.2
-  - id: legal-research-signals-and-quotations-dropped-words
+  - id: legal-research-signals-and-quotations-second-jurisdiction
     kind: mcq
     prompt: >-
-      A paralegal leaves several words out of the middle of a quoted sentence. How is the omission
-      shown in Bluebook form?
+      A brief quotes and cites one state's case. The writer then adds a case from another state
+      that directly states the same rule. Which signal introduces the second case?
     options:
-      - With empty parentheses at that point
-      - With three spaced periods
-      - With a dash
-      - With the word "omitted" in brackets
-    answer: With three spaced periods
+      - See generally
+      - Accord
+      - But see
+      - Cf.
+    answer: Accord
     explanation: >-
-      An ellipsis marks omitted words. The omission must not change the meaning of the passage.
-    authority: The Bluebook, Rule 5.3
+      "Accord" introduces further authority that directly supports the point when the text quotes
+      or refers to only one source, often to show that another jurisdiction agrees. "Cf." would
+      tell the reader that the case supports the point only by analogy.
+    authority: The Bluebook, Rule 1.2
   - id: legal-research-signals-and-quotations-which-code
     kind: mcq
     prompt: >-

@@ -101,14 +101,14 @@ items:
     answer: true
     explanation: The Due Process Clauses protect persons, not only citizens.
     authority: U.S. Const. amends. V, XIV
-  - id: legal-system-constitutional-rights-advertising
+  - id: legal-system-constitutional-rights-second-amendment
     kind: tf
-    prompt: Truthful advertising for a lawful product receives no First Amendment protection.
+    prompt: The Second Amendment limits only the federal government, not states or cities.
     answer: false
     explanation: >-
-      Commercial speech is protected, though less fully than political speech. False or misleading
-      advertising may be banned.
-    authority: Central Hudson Gas & Electric v. Public Service Commission, 447 U.S. 557 (1980)
+      The right to keep and bear arms applies to state and local governments through the Fourteenth
+      Amendment.
+    authority: McDonald v. City of Chicago, 561 U.S. 742 (2010)
   - id: legal-system-constitutional-rights-federal-equality
     kind: tf
     prompt: >-
@@ -274,7 +274,7 @@ items:
       Private property may be taken for public use on payment of just compensation, usually fair
       market value. Public use permits the taking but does not excuse payment.
     authority: U.S. Const. amends. V, XIV
-  - id: legal-system-constitutional-rights-annoying-conduct
+  - id: legal-system-constitutional-rights-airport-ban
     kind: mcq
     prompt: >-
       To stop annoying solicitations, a public airport bans all expressive activity of any kind,

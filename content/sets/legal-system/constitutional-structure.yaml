@@ -312,7 +312,7 @@ items:
       The Eleventh Amendment shields an unconsenting state from private suits in federal court.
       The Tenth reserves powers to the states but does not address lawsuits.
     authority: U.S. Const. amend. XI
-  - id: legal-system-constitutional-structure-retroactive-crime
+  - id: legal-system-constitutional-structure-named-persons
     kind: mcq
     prompt: >-
       A legislature passes a law declaring that three named people committed embezzlement, which

@@ -112,7 +112,7 @@ items:
       Each state develops its own common law, so the rules differ from state to state. There is
       no general federal common law.
     authority: Erie Railroad Co. v. Tompkins, 304 U.S. 64 (1938)
-  - id: legal-system-sources-of-law-expired-bill
+  - id: legal-system-sources-of-law-pocket-veto
     kind: tf
     prompt: A federal bill that dies by pocket veto cannot be saved by an override vote.
     answer: true

@@ -120,7 +120,7 @@ items:
       Only a defendant may remove, and facing a counterclaim does not turn the plaintiff into
       one.
     authority: 28 U.S.C. § 1441(a); Shamrock Oil & Gas Corp. v. Sheets, 313 U.S. 100 (1941)
-  - id: legal-system-subject-matter-jurisdiction-divorce
+  - id: legal-system-subject-matter-jurisdiction-former-spouses-tort
     kind: tf
     prompt: >-
       A federal court with diversity jurisdiction may hear a tort claim for damages between former

@@ -123,16 +123,16 @@ items:
     explanation: >-
       Any witness who knows the scene may testify that the photograph shows it fairly and accurately.
     authority: Fed. R. Evid. 901(b)(1)
-  - id: litigation-evidence-privilege-law
+  - id: litigation-evidence-medical-bills-offer
     kind: tf
     prompt: >-
-      In a federal civil case, state law governs privilege on a claim that is decided under state
-      law.
+      Under the Federal Rules of Evidence, a driver's offer to pay an injured person's hospital
+      bill is inadmissible to prove liability for the injury.
     answer: true
     explanation: >-
-      Federal common law governs privilege for federal claims, but state privilege law follows
-      a state-law claim or defense.
-    authority: Fed. R. Evid. 501
+      Paying or offering to pay medical expenses cannot be used to prove liability. The rule does
+      not protect an admission of fault made along with the offer.
+    authority: Fed. R. Evid. 409
   - id: litigation-evidence-warning-to-manager
     kind: mcq
     prompt: >-

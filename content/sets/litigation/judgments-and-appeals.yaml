@@ -108,15 +108,16 @@ items:
       A three-judge panel may unanimously dispense with argument, as when the briefs and record
       are adequate. Most federal appeals are decided without it.
     authority: Fed. R. App. P. 34(a)(2)
-  - id: litigation-judgments-and-appeals-asset-discovery
+  - id: litigation-judgments-and-appeals-form-of-judgment
     kind: tf
     prompt: >-
-      A party that has won a federal money judgment may use discovery to locate the debtor's assets.
+      A federal civil judgment ordinarily must be set out in a document separate from the court's
+      opinion.
     answer: true
     explanation: >-
-      The judgment creditor may take discovery from any person, including the debtor, in aid of
-      execution.
-    authority: Fed. R. Civ. P. 69(a)(2)
+      The separate document makes clear that the case has been decided and when judgment was entered.
+      None is required for orders on certain post-judgment motions, such as one for a new trial.
+    authority: Fed. R. Civ. P. 58(a)
   - id: litigation-judgments-and-appeals-notice-content
     kind: tf
     prompt: A federal notice of appeal must set out the legal arguments for reversal.

@@ -135,21 +135,23 @@ items:
     explanation: >-
       The main proceeding belongs at the decedent's domicile. The place of death does not control.
     authority: Uniform Probate Code § 3-201
-  - id: probate-administration-hospital-bill
+  - id: probate-administration-pay-for-services
     kind: mcq
     prompt: >-
-      A personal representative knows of a hospital's unpaid bill but only publishes a notice
-      to creditors. Why might the short claims period triggered by that notice not bar the hospital?
+      A decedent's nephew spends a year settling the estate as personal representative. The will
+      says nothing about his pay. Under the Uniform Probate Code, what may he receive for the
+      work?
     options:
-      - Publication binds only secured creditors
-      - Due process requires actual notice to known creditors
-      - Claims periods apply only to intestate estates
-      - Medical bills are exempt from claims periods
-    answer: Due process requires actual notice to known creditors
+      - Only the amount that all the heirs approve
+      - A fixed five percent of the probate estate
+      - Nothing, because a relative is presumed to serve for free
+      - Reasonable compensation for the services that he performed
+    answer: Reasonable compensation for the services that he performed
     explanation: >-
-      Known or reasonably ascertainable creditors must get notice by mail or similar means. Publication
-      suffices only for the others.
-    authority: Tulsa Professional Collection Services, Inc. v. Pope, 485 U.S. 478 (1988)
+      A personal representative, whether or not a relative, is entitled to reasonable compensation
+      and may choose to waive it. Some states use a percentage schedule, but the Uniform Probate
+      Code does not.
+    authority: Uniform Probate Code § 3-719
   - id: probate-administration-insolvent-estate
     kind: mcq
     prompt: >-

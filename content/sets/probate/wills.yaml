@@ -334,21 +334,22 @@ items:
       A separate signed writing may dispose of tangible personal property other than money. Cash,
       accounts and land must pass under the will itself.
     authority: Uniform Probate Code § 2-513
-  - id: probate-wills-swapped-document
+  - id: probate-wills-replaced-car
     kind: mcq
     prompt: >-
-      A nephew tells his nearly blind aunt that a paper is an insurance form. It is a will in
-      his favor, and she signs it. What is the ground for contest?
+      A will leaves a niece "the car that I own at my death." The testator later trades her old
+      sedan for a far more valuable car, which she owns when she dies. What does the niece take?
     options:
-      - Fraud in the inducement
-      - Duress
-      - Fraud in the execution
-      - Insane delusion
-    answer: Fraud in the execution
+      - The newer car, but only if a codicil confirms it
+      - The value of the old sedan
+      - The car owned at death
+      - Nothing
+    answer: The car owned at death
     explanation: >-
-      Lying about the nature or contents of the document is fraud in the execution. Fraud in the
-      inducement is a lie about outside facts that leads someone knowingly to make a will.
-    authority: Law of wills, majority rule
+      A will may identify a gift by acts that have significance apart from their effect on the
+      will, such as buying a car to drive. No codicil is needed, even though the act changes the
+      value of the gift.
+    authority: Uniform Probate Code § 2-512
   - id: probate-wills-failed-replacement
     kind: mcq
     prompt: >-

@@ -351,21 +351,21 @@ items:
       The owner received the land as grantee, so the chain is traced backward in that index. The
       grantor index is then run forward to see what each owner conveyed.
     authority: Standard title search practice
-  - id: real-estate-deeds-missing-power
+  - id: real-estate-deeds-wrong-lot-number
     kind: mcq
     prompt: >-
-      A deed is signed by the owner's friend "as attorney-in-fact." What should a paralegal reviewing
-      title look for?
+      A recorded deed gives the wrong lot number because of a typing error. The seller and the
+      buyer both want to fix it. What should the paralegal prepare?
     options:
-      - An earlier deed from the owner to the friend
-      - A court order appointing the friend
-      - A written power that covered the conveyance
-      - The friend's license to practice law
-    answer: A written power that covered the conveyance
+      - A quiet title complaint
+      - A deed of trust
+      - A correction deed
+      - A lis pendens
+    answer: A correction deed
     explanation: >-
-      An agent can convey land only under written authority, which is normally recorded with the
-      deed. An attorney-in-fact need not be a lawyer.
-    authority: State conveyancing statutes
+      A correction deed refers to the recorded deed, fixes the error and is itself signed and
+      recorded. A lawsuit is ordinarily unnecessary when the parties cooperate.
+    authority: State conveyancing practice
   - id: real-estate-deeds-exhibit-section-number
     kind: mcq
     prompt: >-

@@ -129,22 +129,22 @@ items:
       Title need only be marketable at closing. A buyer cannot withdraw earlier merely because
       a mortgage is still on record.
     authority: Common law, majority rule
-  - id: real-estate-sales-handshake-sale
+  - id: real-estate-sales-matching-an-offer
     kind: mcq
     prompt: >-
-      An owner orally agrees to sell a lot for $80,000, then refuses before the buyer has paid
-      or done anything. What is the owner's best defense?
+      An owner agrees in a signed contract that, if she ever decides to accept an offer for her
+      lot, her neighbor may buy it on the same terms. What does the neighbor hold?
     options:
-      - Lack of consideration
-      - The Statute of Frauds
-      - The parol evidence rule
-      - The rule against perpetuities
-    answer: The Statute of Frauds
+      - A contract for deed
+      - A right of first refusal
+      - An exclusive agency listing
+      - An option to purchase
+    answer: A right of first refusal
     explanation: >-
-      A land contract needs a signed writing. Consideration is present, since the parties exchanged
-      promises.
-    authority: Statute of Frauds
-  - id: real-estate-sales-buyer-moves-in
+      A right of first refusal can be used only when the owner chooses to sell. An option would
+      let the neighbor compel a sale whether or not the owner wanted one.
+    authority: Common law, majority rule
+  - id: real-estate-sales-new-house-defect
     kind: mcq
     prompt: >-
       A buyer moves into a new house bought from its builder. Within months, hidden faulty work
@@ -178,36 +178,37 @@ items:
       price. Some states limit a buyer to the deposit and expenses, but only when a seller acting
       in good faith cannot deliver title.
     authority: Common law, majority rule
-  - id: real-estate-sales-loan-denied
+  - id: real-estate-sales-garage-location
     kind: mcq
     prompt: >-
-      A contract depends on the buyer's obtaining a loan within 30 days. She applies diligently,
-      is refused and gives timely notice. What happens to her deposit?
+      Before closing, a buyer wants to know whether the garage stands entirely within the lot
+      lines. What should the paralegal order?
     options:
-      - It is split between the two parties
-      - It is refunded to her
-      - It goes to the broker as a commission
-      - The seller keeps it as damages
-    answer: It is refunded to her
+      - A title search
+      - A home inspection
+      - A survey
+      - An appraisal
+    answer: A survey
     explanation: >-
-      A failed financing condition excuses a buyer who tried in good faith. The seller could keep
-      the deposit only if she had breached.
-    authority: Common law, majority rule
-  - id: real-estate-sales-painted-over
+      A survey locates the boundaries and improvements on the ground. A title search covers recorded
+      documents, which ordinarily do not show where a structure was built.
+    authority: Real estate closing practice
+  - id: real-estate-sales-foreign-seller
     kind: mcq
     prompt: >-
-      A seller paints over water stains to hide a leaking roof and sells the house "as is." In
-      most states, what effect does that clause have on the buyer's fraud claim?
+      A client is buying a U.S. office building from a nonresident alien, and no exemption applies.
+      What does federal tax law require of the buyer?
     options:
-      - It bars the claim
-      - None, because it does not excuse active concealment
-      - It bars the claim if the buyer had an inspection
-      - It limits recovery to the deposit
-    answer: None, because it does not excuse active concealment
+      - Holding the deed until the seller files a tax return
+      - Obtaining the IRS's approval of the contract
+      - Paying a federal transfer tax on top of the price
+      - Withholding part of the price and sending it to the IRS
+    answer: Withholding part of the price and sending it to the IRS
     explanation: >-
-      An "as is" clause shifts the risk of defects but does not protect a seller who hides them.
-      It therefore does not bar the claim.
-    authority: Common law, majority rule
+      When a foreign person sells U.S. real property, the buyer must withhold a percentage of
+      the amount realized toward the seller's income tax. The money comes out of the seller's
+      proceeds and is not an added tax on the buyer.
+    authority: 26 U.S.C. § 1445(a)
   - id: real-estate-sales-late-by-two-days
     kind: mcq
     prompt: >-

@@ -196,7 +196,7 @@ items:
       One who takes charge of a helpless person must act reasonably and not leave that person
       in a worse position. Her duty came from the undertaking, not from being a driver.
     authority: Restatement (Second) of Torts § 324
-  - id: torts-negligence-lawyer-missed-deadline
+  - id: torts-negligence-opponent-sues-lawyer
     kind: mcq
     prompt: >-
       A lawyer carelessly overlooks an expired limitations period and files suit. After the case

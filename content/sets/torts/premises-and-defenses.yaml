@@ -298,21 +298,22 @@ items:
       An undiscovered trespasser is owed only a duty not to be harmed willfully or wantonly. The
       duty to inspect is owed to invitees.
     authority: Common law, majority rule
-  - id: torts-premises-and-defenses-gym-release
+  - id: torts-premises-and-defenses-lobby-floor
     kind: mcq
     prompt: >-
-      On joining a gym, a member signs a clear, enforceable agreement not to hold the gym liable
-      for negligence. She is later hurt through no fault of her own. Which defense does the agreement
-      give the gym?
+      A tenant's guest trips on flooring that has been loose for months in the shared lobby of
+      an apartment building. In most states, who owed the guest a duty to keep the lobby reasonably
+      safe?
     options:
-      - Express assumption of risk
-      - Implied assumption of risk
-      - The last clear chance doctrine
-      - Contributory negligence
-    answer: Express assumption of risk
+      - The landlord, who controls the common areas
+      - The tenant, who invited the guest to the building
+      - No one, because the guest had no lease
+      - All of the tenants, who share the lobby
+    answer: The landlord, who controls the common areas
     explanation: >-
-      A person who agrees in advance to bear a risk has assumed it expressly. The implied form
-      is inferred from conduct, such as going ahead in the face of a known danger.
+      A landlord must use reasonable care in areas that remain under its control, and that duty
+      runs to tenants and their guests. A tenant's duty ordinarily covers only the space that
+      the tenant possesses.
     authority: Common law, majority rule
   - id: torts-premises-and-defenses-stockroom
     kind: mcq
