@@ -1,6 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { checkDatabaseConnection, getDatabaseUrl } from './lib/database';
 import { getContentDirectory, PROJECT_ROOT } from './lib/environment';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from './lib/expo';
@@ -23,7 +24,22 @@ async function checkPort(port: number, serverName: string, variableName: string)
   }
 }
 
-function startApi(httpAddress: string): ChildProcess {
+type StartApi = (httpAddress: string) => ChildProcess;
+
+async function prepareGoServer(): Promise<void> {
+  findProgram('go');
+  await checkDatabaseConnection(getDatabaseUrl());
+  console.log('Compiling the API…');
+  await buildDevServer(OUTPUT_DIRECTORY);
+}
+
+function startStandIn(httpAddress: string): ChildProcess {
+  return startProcess(process.execPath, ['--import=tsx', 'dev/standin/main.ts'], {
+    env: { HTTP_ADDR: httpAddress },
+  });
+}
+
+function startGoServer(httpAddress: string): ChildProcess {
   return startProcess(getDevServerPath(OUTPUT_DIRECTORY), [], {
     cwd: path.join(PROJECT_ROOT, 'server'),
     env: {
@@ -45,7 +61,12 @@ function startMetro(port: number): ChildProcess {
 }
 
 /** Starts both servers, adding each to `servers`, and rejects when either exits. */
-async function runServers(httpAddress: string, metroPort: number, servers: ChildProcess[]) {
+async function runServers(
+  startApi: StartApi,
+  httpAddress: string,
+  metroPort: number,
+  servers: ChildProcess[],
+) {
   const apiUrl = `http://${httpAddress.replace(/^(0\.0\.0\.0)?:/, 'localhost:')}`;
   const previewUrl = `http://localhost:${metroPort}`;
 
@@ -66,20 +87,19 @@ async function runServers(httpAddress: string, metroPort: number, servers: Child
 runScript(async () => {
   const httpAddress = process.env.HTTP_ADDR || '127.0.0.1:8080';
   const metroPort = Number(process.env.RCT_METRO_PORT || 8081);
+  const { values } = parseArgs({ options: { 'stand-in': { type: 'boolean' } } });
+  const startApi = values['stand-in'] ? startStandIn : startGoServer;
 
-  findProgram('go');
   await checkPort(Number(httpAddress.split(':').pop()), 'the API', 'HTTP_ADDR');
   await checkPort(metroPort, 'Metro', 'RCT_METRO_PORT');
-  await checkDatabaseConnection(getDatabaseUrl());
-  console.log('Compiling the API…');
-  await buildDevServer(OUTPUT_DIRECTORY);
+  if (!values['stand-in']) await prepareGoServer();
 
   const servers: ChildProcess[] = [];
   const stopSignal = new Promise((resolve) => {
     ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach((signal) => process.on(signal, resolve));
   });
   try {
-    await Promise.race([stopSignal, runServers(httpAddress, metroPort, servers)]);
+    await Promise.race([stopSignal, runServers(startApi, httpAddress, metroPort, servers)]);
   } finally {
     for (const server of servers) {
       await stopProcess(server);

@@ -1,5 +1,10 @@
+import { AccountService } from './accountService';
+import { loadAccountStateStore } from './accountStateStore';
 import type { CoreRuntime } from './coreRuntime';
+import { SyncRunner } from './syncRunner';
 
-export async function loadAccountRuntime(_core: CoreRuntime) {
-  return {};
+export async function loadAccountRuntime(core: CoreRuntime) {
+  const accountStates = await loadAccountStateStore(core.database);
+  const service = new AccountService({ ...core, accountStates });
+  return { accounts: { service, syncRunner: new SyncRunner(core, service) } };
 }
