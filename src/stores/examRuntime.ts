@@ -1,5 +1,6 @@
 import type { CoreRuntime } from './coreRuntime';
+import { ExamRunner } from './examRunner';
 
-export async function loadExamRuntime(_core: CoreRuntime) {
-  return {};
+export async function loadExamRuntime(core: CoreRuntime) {
+  return { examRunner: await ExamRunner.load(core) };
 }

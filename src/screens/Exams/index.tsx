@@ -1,13 +1,82 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
+import { ListCard } from '../../components/atoms/Card';
+import { Stack } from '../../components/atoms/Layout';
+import { Text } from '../../components/atoms/Text';
+import { ListRow } from '../../components/molecules/ListRow';
 import { TabHeader } from '../../components/molecules/ScreenHeader';
-import { Screen } from '../../components/templates/Screen';
+import { SectionHeading } from '../../components/molecules/SectionHeading';
+import { RunningExamCard } from '../../components/organisms/RunningExamCard';
+import { Screen, useContentStyle } from '../../components/templates/Screen';
+import { PRACTICE_TARGET_PCT } from '../../domain/exams/results';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRunningExam } from '../../hooks/useExams';
+import { useSummary } from '../../hooks/useStores';
+import { BuildCard } from './components/BuildCard';
+import { PastExamRow } from './components/PastExamRow';
 
 export function ExamsScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const contentStyle = useContentStyle({ isTab: true });
+  const summary = useSummary();
+  const runningExamId = useRunningExam((exam) => exam.id);
+  const exams = useMemo(() => [...summary.exams].reverse(), [summary]);
+
+  const header = (
+    <Stack>
+      {runningExamId ? <RunningExamCard /> : <BuildCard />}
+      <ListCard>
+        <ListRow
+          icon={ClipboardList}
+          title={t('exams.home.mock')}
+          subtitle={t('exams.home.mockHint')}
+          onPress={() => navigation.navigate('MockExams')}
+        />
+        <ListRow
+          icon={PenLine}
+          tone="accent"
+          title={t('exams.home.essays')}
+          subtitle={t('exams.home.essaysHint')}
+          onPress={() => navigation.navigate('Essays')}
+        />
+      </ListCard>
+      <SectionHeading title={t('exams.home.history')} />
+    </Stack>
+  );
+
+  const targetNote = (
+    <Text variant="caption" color="textMuted" align="center">
+      {t('exams.home.target', { target: PRACTICE_TARGET_PCT })}
+    </Text>
+  );
+
   return (
-    <Screen isTab header={<TabHeader title={t('common.tabs.Exams')} />}>
-      {null}
+    <Screen isTab isScrollable={false} header={<TabHeader title={t('common.tabs.Exams')} />}>
+      <FlatList
+        data={exams}
+        keyExtractor={(exam) => exam.id}
+        renderItem={({ item }) => <PastExamRow exam={item} />}
+        initialNumToRender={6}
+        contentContainerStyle={contentStyle}
+        ListHeaderComponent={header}
+        ListFooterComponent={exams.length > 0 ? targetNote : null}
+        ListEmptyComponent={
+          <ListCard>
+            <ListRow
+              icon={ClipboardCheck}
+              tone="neutral"
+              title={t('exams.home.emptyHistory')}
+              subtitle={t('exams.home.emptyHistoryHint')}
+            />
+          </ListCard>
+        }
+      />
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TapGuard } from '../../../components/atoms/TapGuard';
+import { Screen } from '../../../components/templates/Screen';
+import {
+  contentColumn,
+  createStylesHook,
+  PaletteContext,
+  spacing,
+  usePaletteName,
+} from '../../../theme';
+import { SimulatorHeader } from './SimulatorHeader';
+
+interface SimulatorFrameProps {
+  title: string;
+  subtitle?: string;
+  /** A change remounts the body, which briefly ignores touches, in the footer too. */
+  contentKey: string | number;
+  footer: ReactNode;
+  /** Scrolls itself. */
+  children: ReactNode;
+}
+
+/** A navy header above a body in the learner's own theme. */
+export function SimulatorFrame({
+  title,
+  subtitle,
+  contentKey,
+  footer,
+  children,
+}: SimulatorFrameProps) {
+  const styles = useStyles();
+  const paletteName = usePaletteName();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  return (
+    <PaletteContext value="navy">
+      <Screen isScrollable={false} header={<SimulatorHeader title={title} subtitle={subtitle} />}>
+        <PaletteContext value={paletteName}>
+          <TapGuard key={contentKey} style={styles.body}>
+            {children}
+            <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+          </TapGuard>
+        </PaletteContext>
+      </Screen>
+    </PaletteContext>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  body: {
+    flex: 1,
+    backgroundColor: colors.background,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  footer: { ...contentColumn, paddingTop: spacing.sm },
+}));
