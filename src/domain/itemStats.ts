@@ -1,3 +1,5 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
 import { type Memory, updateMemory } from './memory';
 
 export type ItemStatus = 'new' | 'learning' | 'mastered' | 'hard';
@@ -17,7 +19,12 @@ export interface ItemStats {
   firstAnsweredAt: number;
   lastAnsweredAt: number;
   memory: Memory | null;
+  /** The state before the local day of `lastAnsweredAt`; null if the item was new on that day. */
+  previousDay: ReviewState | null;
 }
+
+/** The part of `ItemStats` that the daily plan is derived from. */
+export type ReviewState = Pick<ItemStats, 'seen' | 'correct' | 'lastAnsweredAt' | 'memory'>;
 
 export type StatsByItemId = ReadonlyMap<string, ItemStats>;
 
@@ -36,6 +43,7 @@ export const EMPTY_STATS: ItemStats = {
   firstAnsweredAt: 0,
   lastAnsweredAt: 0,
   memory: null,
+  previousDay: null,
 };
 
 export function getStats(statsByItemId: StatsByItemId, itemId: string): ItemStats {
@@ -53,6 +61,12 @@ function computeIsHard(stats: ItemStats): boolean {
   return hasLowAccuracy || countWrongInLast3(stats) >= 2 || stats.isHard;
 }
 
+function getPreviousDay(stats: ItemStats, answeredAt: number): ReviewState | null {
+  const { seen, correct, lastAnsweredAt, memory } = stats;
+  if (seen === 0 || isSameDay(lastAnsweredAt, answeredAt)) return stats.previousDay;
+  return { seen, correct, lastAnsweredAt, memory };
+}
+
 export function applyAnswer(stats: ItemStats, correct: boolean, answeredAt: number): ItemStats {
   const next: ItemStats = {
     seen: stats.seen + 1,
@@ -64,6 +78,7 @@ export function applyAnswer(stats: ItemStats, correct: boolean, answeredAt: numb
     firstAnsweredAt: stats.seen === 0 ? answeredAt : stats.firstAnsweredAt,
     lastAnsweredAt: answeredAt,
     memory: updateMemory(stats.memory, answeredAt - stats.lastAnsweredAt, correct),
+    previousDay: getPreviousDay(stats, answeredAt),
   };
   next.isHard = computeIsHard(next);
   return next;

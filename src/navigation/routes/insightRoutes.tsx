@@ -1,3 +1,6 @@
+import { SearchScreen } from '../../screens/Search';
+import { RootStack } from '../stack';
+
 export type InsightParamList = { Search: undefined };
 
-export const insightRoutes = <></>;
+export const insightRoutes = <RootStack.Screen name="Search" component={SearchScreen} />;

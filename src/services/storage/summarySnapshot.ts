@@ -23,16 +23,21 @@ const headerSchema = v.object({
   essays: v.array(essaySummarySchema),
 });
 
-const statsSchema: v.GenericSchema<ItemStats> = v.object({
+const reviewStateSchema = v.object({
   seen: v.number(),
   correct: v.number(),
+  lastAnsweredAt: v.number(),
+  memory: v.nullable(v.object({ stability: v.number(), difficulty: v.number() })),
+});
+
+const statsSchema: v.GenericSchema<ItemStats> = v.object({
+  ...reviewStateSchema.entries,
   last5: v.array(v.boolean()),
   correctStreak: v.number(),
   isHard: v.boolean(),
   updatedAt: v.number(),
   firstAnsweredAt: v.number(),
-  lastAnsweredAt: v.number(),
-  memory: v.nullable(v.object({ stability: v.number(), difficulty: v.number() })),
+  previousDay: v.nullable(reviewStateSchema),
 });
 
 const shardSchema = v.array(v.tuple([v.string(), statsSchema]));
