@@ -101,8 +101,8 @@ items:
       is generally enforceable.
     answer: true
     explanation: >-
-      Parties may allocate the risk of commercial loss by agreement. Courts enforce such an exclusion
-      unless it is unconscionable.
+      Parties may allocate the risk of commercial loss by agreement. Courts ordinarily enforce
+      such an exclusion unless it is unconscionable or against public policy.
     authority: Common law, majority rule; UCC § 2-719(3)
   - id: contracts-remedies-upset-customer
     kind: tf
@@ -373,7 +373,7 @@ items:
     explanation: >-
       A court of equity may deny relief to a plaintiff who acted unfairly in the same transaction.
       Laches is also an equitable defense, but it concerns prejudicial delay.
-    authority: Restatement (Second) of Contracts § 364
+    authority: Principles of equity
   - id: contracts-remedies-overdue-invoice
     kind: mcq
     prompt: >-

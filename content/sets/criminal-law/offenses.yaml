@@ -185,7 +185,7 @@ items:
       The offense is taking control of stolen goods with knowledge that they are stolen and intent
       to deprive the owner. She is not an accomplice to the theft, which was over before she became
       involved.
-    authority: Model Penal Code, receiving stolen property
+    authority: State theft statutes, majority rule
   - id: criminal-law-offenses-month-later
     kind: mcq
     prompt: >-

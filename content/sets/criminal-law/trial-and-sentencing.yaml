@@ -175,9 +175,9 @@ items:
       - The Confrontation Clause
     answer: The Confrontation Clause
     explanation: >-
-      A testimonial statement of an absent witness is inadmissible unless the witness is unavailable
-      and the defendant had a prior opportunity to cross-examine. The exclusionary rule concerns
-      illegally obtained evidence.
+      A testimonial statement of an absent witness is generally inadmissible against the
+      defendant unless the witness is unavailable and the defendant had a prior opportunity to
+      cross-examine. The exclusionary rule concerns illegally obtained evidence.
     authority: Crawford v. Washington, 541 U.S. 36 (2004)
   - id: criminal-law-trial-and-sentencing-prosecution-rests
     kind: mcq

@@ -338,9 +338,9 @@ items:
       - No, unless the opposing party is notified of the purchase in writing
     answer: No, a lawyer may not buy into the subject of the litigation
     explanation: >-
-      A lawyer may not acquire a proprietary interest in the subject of a suit the lawyer is conducting.
-      The only exceptions are a lawful lien for fees and a reasonable contingent fee, so a fair
-      price is no defense.
+      A lawyer may not acquire a proprietary interest in the subject of a suit the lawyer is
+      conducting. The only exceptions are a lawful lien for fees or expenses and a reasonable
+      contingent fee in a civil case, so a fair price is no defense.
     authority: ABA Model Rule 1.8(i)
   - id: ethics-conflicts-of-interest-job-talks
     kind: mcq

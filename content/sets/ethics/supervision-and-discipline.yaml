@@ -86,7 +86,7 @@ items:
       A sanction that one jurisdiction imposes because another has already sanctioned the same
       lawyer.
     explanation: It keeps a lawyer from escaping the consequences by relying on a second license.
-    authority: ABA Model Rule 8.5(a)
+    authority: State lawyer discipline rules; ABA Model Rule 8.5(a)
   - id: ethics-supervision-and-discipline-no-harm
     kind: tf
     prompt: >-

@@ -273,7 +273,7 @@ items:
     explanation: >-
       The right to practice comes from admission, not from a degree or a passing score. Until
       she is admitted, she may do only the supervised work that any nonlawyer may do.
-    authority: ABA Model Rule 5.5
+    authority: State bar admission rules
   - id: ethics-unauthorized-practice-form-business
     kind: mcq
     prompt: >-

@@ -254,9 +254,10 @@ items:
       - He is bound only if he signed a settlement
     answer: He is bound, because he took part in the first case
     explanation: >-
-      Full faith and credit bars a spouse who took part in the case from attacking its jurisdiction
-      in another state. Domicile is jurisdictional, but it stays open to challenge only by a spouse
-      who did not appear.
+      Full faith and credit bars a spouse who took part in the case from attacking its
+      jurisdiction in another state. Domicile is jurisdictional, but he had his chance to
+      contest it. A spouse who was not served in that state and did not appear could still
+      challenge it.
     authority: U.S. Const. art. IV, § 1
   - id: family-law-marriage-divorce-remarriage-question
     kind: mcq

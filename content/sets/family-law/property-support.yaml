@@ -102,8 +102,8 @@ items:
     prompt: A state may limit alimony awards to wives.
     answer: false
     explanation: >-
-      A statute that imposes alimony on husbands only denies equal protection. Either spouse may
-      qualify.
+      A statute that imposes alimony on husbands but not wives denies equal protection. Either
+      spouse may qualify.
     authority: Orr v. Orr, 440 U.S. 268 (1979)
   - id: family-law-property-support-professional-degree
     kind: tf

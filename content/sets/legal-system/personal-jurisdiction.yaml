@@ -148,7 +148,7 @@ items:
     answer: Yes, because the claim arises from her conduct in Utah
     explanation: >-
       One purposeful act in a state can support specific jurisdiction over a claim arising from
-      it. Continuous contacts matter only when the claim is unrelated to the state.
+      it. She need not live in Utah or have continuous contacts with it.
     authority: International Shoe Co. v. Washington, 326 U.S. 310 (1945)
   - id: legal-system-personal-jurisdiction-at-home
     kind: mcq

@@ -106,8 +106,9 @@ items:
       for disfavor.
     answer: true
     explanation: >-
-      Such agreements may be invalidated only on grounds that apply to contracts generally, such
-      as fraud or duress.
+      A state may invalidate such agreements on grounds that apply to contracts generally, such
+      as fraud or duress, but not under rules aimed at arbitration. The Act itself makes an
+      exception for sexual assault and sexual harassment disputes.
     authority: 9 U.S.C. § 2
   - id: legal-system-remedies-and-adr-evidence-in-arbitration
     kind: tf

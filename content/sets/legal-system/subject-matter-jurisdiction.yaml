@@ -189,8 +189,9 @@ items:
       - Utah and Idaho
     answer: Utah and Idaho
     explanation: >-
-      An unincorporated entity takes the citizenship of all its members, including limited partners.
-      The place of formation matters for corporations only.
+      An unincorporated entity ordinarily takes the citizenship of all its members, including
+      limited partners. The state of formation and the main office would determine a
+      corporation's citizenship.
     authority: Carden v. Arkoma Associates, 494 U.S. 185 (1990)
   - id: legal-system-subject-matter-jurisdiction-later-move
     kind: mcq

@@ -60,7 +60,7 @@ items:
     explanation: >-
       It defers tax until the second spouse dies, and it generally requires that the recipient
       be a U.S. citizen.
-    authority: 26 U.S.C. § 2056
+    authority: 26 U.S.C. §§ 2056, 2523
   - id: probate-planning-annual-exclusion
     kind: term
     prompt: Annual exclusion

@@ -90,8 +90,8 @@ items:
       repaid.
     answer: false
     explanation: >-
-      In lien-theory states, which are the majority, the borrower keeps title. The lender holds
-      title only under the title theory.
+      In lien-theory states, which are the majority, the borrower keeps title. It is in
+      title-theory states that the lender holds title until the loan is repaid.
     authority: Law of mortgages, majority rule
   - id: real-estate-mortgages-transfer-of-note
     kind: tf

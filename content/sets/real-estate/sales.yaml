@@ -175,8 +175,8 @@ items:
     answer: $35,000
     explanation: >-
       She recovers her $10,000 deposit plus the $25,000 by which the market value exceeds the
-      price. Some states limit a buyer to the deposit and expenses, but only when a seller acting
-      in good faith cannot deliver title.
+      price. Some states limit a buyer to the deposit and expenses when a seller acting in good
+      faith cannot deliver title, but this seller chose not to close.
     authority: Common law, majority rule
   - id: real-estate-sales-garage-location
     kind: mcq
