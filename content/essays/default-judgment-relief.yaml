@@ -111,8 +111,8 @@ modelAnswer: >-
   Quarry Stone Supply sued Cedar Ridge for the $46,000 price of paving stone. On January 15,
   2026, the summons and complaint were handed to the office manager, who was hospitalized that
   afternoon. A temporary employee boxed up the papers, and a default judgment was entered on
-  March 24. The president learned of it on May 6 and hired us on May 8. He says that he rejected
-  the stone as the wrong thickness and that Quarry Stone took it back.
+  March 24. The president learned of the case on May 6 and hired us on May 8. He says that he
+  rejected the stone as the wrong thickness and that Quarry Stone took it back.
 
 
   DISCUSSION
@@ -151,7 +151,8 @@ modelAnswer: >-
   The motion is due within 60 days after entry of the judgment, not after its discovery. §
   71(a). The day of entry is excluded, and a period ending on a weekend or holiday runs through
   the next business day. § 12. The sixtieth day after March 24 is Saturday, May 23. Because
-  Monday, May 25, is a holiday, the last day is Tuesday, May 26. It cannot be extended.
+  Monday, May 25, is a holiday, the last day is Tuesday, May 26. That deadline cannot be
+  extended. § 71.
 
 
   CONCLUSION

@@ -109,11 +109,11 @@ modelAnswer: >-
   FACTS
 
 
-  On September 12, 2024, the client delivered a package that the homeowner had directed her to
-  leave on the back porch by way of the side gate. She passed a "Beware of Dog" sign, followed
-  the path and accidentally stepped on the tail of the homeowner's sleeping dog. The dog bit her
-  calf, chased her about 40 feet, pulled her down and bit her forearm three times. It had never
-  bitten anyone before.
+  On September 12, 2024, the client was delivering a package that the homeowner had directed her
+  to leave on the back porch by way of the side gate. She passed a "Beware of Dog" sign,
+  followed the path and accidentally stepped on the tail of the homeowner's sleeping dog. The
+  dog bit her calf, chased her about 40 feet, pulled her down and bit her forearm three times.
+  It had never bitten anyone before.
 
 
   DISCUSSION
@@ -147,7 +147,8 @@ modelAnswer: >-
 
   The claim is timely. An action must be filed within two years after the bite. § 14-210(c).
   That period runs from September 12, 2024, not from the insurer's denial, and ends on September
-  12, 2026. Because that day is a Saturday, we should not wait for it.
+  12, 2026. Because that day is a Saturday, we should treat Friday, September 11, as the last
+  day to file.
 
 
   CONCLUSION

@@ -126,8 +126,8 @@ modelAnswer: >-
 
 
   The 15-year period is complete. Successive uses may be added together when the land passes
-  directly by deed. § 31-502(b). The client's nine years would not suffice alone, but it may add
-  the previous owner's nine years. Fifteen years from April 2008 ended in April 2023.
+  directly by deed. § 31-502(b). The client's nine years would not suffice alone, but they may
+  be added to the previous owner's nine. Fifteen years from April 2008 ended in April 2023.
 
 
   The ranch's other arguments should fail. Clearwater holds that permission given after vesting

@@ -85,7 +85,7 @@ modelAnswer: >-
 
 
   Did the store have notice of a spill that was visible for 45 minutes in an aisle that it did
-  not inspect? How will the client's reading of her phone affect her recovery?
+  not inspect? How will the client's use of her phone affect her recovery?
 
 
   BRIEF ANSWERS
@@ -98,25 +98,26 @@ modelAnswer: >-
   FACTS
 
 
-  On November 8, 2025, a customer dropped a carton of ice cream in the store at 3:35 p.m. Video
-  shows liquid in the aisle from 4:05 p.m. The client slipped in it at 4:50 p.m. while reading
-  her phone and broke her hip. The unmarked puddle nearly matched the floor, had sticky edges
-  and showed cart tracks. Store policy required an inspection every half hour, but none was
-  logged between 3:30 and 5:00 p.m.
+  On November 8, 2025, a customer knocked a carton of ice cream out of a freezer at 3:35 p.m.,
+  and the carton split and slid under a display. Video shows liquid in the aisle from 4:05 p.m.
+  At 4:50 p.m., while reading a list on her phone, the client slipped in the liquid and broke
+  her hip. The unmarked puddle nearly matched the floor, had sticky edges and showed cart
+  tracks. Store policy required an inspection every half hour, but none was logged between 3:30
+  and 5:00 p.m.
 
 
   DISCUSSION
 
 
   A business is liable for a substance on its floor if it had actual or constructive notice and
-  did not use reasonable care. Tamarack Code § 16-120. No employee saw the spill or was told of
-  it, so the client must rely on constructive notice. That exists when the substance was present
-  long enough for reasonable inspection to reveal it.
+  did not use reasonable care. Tamarack Code § 16-120. Nothing shows that an employee saw the
+  spill or was told of it, so the client must rely on constructive notice. Such notice exists
+  when the substance was present long enough for reasonable inspection to reveal it.
 
 
   Customer v. Fairway Foods upheld a verdict involving a 40-minute spill. It allows proof of age
   by direct evidence or by the spill's condition, and it treats a store's policy as evidence of
-  reasonable care. Here the carton fell 75 minutes before the accident. The store may answer
+  what is reasonable. Here the carton fell 75 minutes before the accident. The store may answer
   that the carton was hidden, but the liquid was visible for 45 minutes. The sticky edges and
   tracks confirm its age. The store apparently skipped its 4:00 and 4:30 inspections, and the
   second would probably have revealed the puddle. It neither cleaned the floor nor gave a
@@ -124,8 +125,8 @@ modelAnswer: >-
 
 
   Patron v. Quickstop Pantry found no notice where the spill's age was unknown and the floor had
-  been dry ten minutes earlier. Our client has video of the spill's age, and the last logged
-  inspection was 80 minutes before her fall.
+  been dry ten minutes earlier. Here the store's own video shows the spill's age, and the last
+  logged inspection was 80 minutes before the fall.
 
 
   The client's own fault reduces her damages proportionally and bars them at 50 percent or more.

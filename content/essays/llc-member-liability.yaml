@@ -91,7 +91,7 @@ modelAnswer: >-
 
 
   Is an LLC's sole member personally liable for its debt when he signed only as manager, paid
-  personal expenses from its account and emptied the account after the creditor demanded
+  personal expenses from its account and nearly emptied the account after the creditor demanded
   payment?
 
 
@@ -135,8 +135,8 @@ modelAnswer: >-
   Second, he used the company to commit an injustice. An unpaid debt alone is insufficient under
   Harvest Produce, but taking company assets to defeat a creditor sufficed in Atlas. The member
   took nearly all of the company's cash three days after the demand. His message to the
-  bookkeeper, "Let them sue the LLC," and his prediction that it would be empty show his
-  purpose. They also undercut his claim that a slow season was to blame.
+  bookkeeper that day shows his purpose: "Let them sue the LLC. There won't be anything in it."
+  The message also undercuts his claim that a slow season was to blame.
 
 
   Third, the withdrawal caused the loss. Northfield was the only creditor, and the $71,000 in

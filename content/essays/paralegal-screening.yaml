@@ -96,8 +96,8 @@ modelAnswer: >-
 
 
   Probably not, provided that the firm gives written notice by March 16, 2026. The screen was
-  timely and effective, and nothing was disclosed. Missing the notice deadline would probably
-  lead to disqualification.
+  timely and effective, and nothing appears to have been disclosed. Missing the notice deadline
+  would probably lead to disqualification.
 
 
   FACTS
@@ -116,11 +116,11 @@ modelAnswer: >-
 
   A nonlawyer who worked on a matter is conclusively presumed to know its confidences. Pinecrest
   Dairy v. Valley Freight. The paralegal therefore may not work on this case. The firm may
-  continue if it screened her in time, no confidential information is disclosed and it gives
+  continue on three conditions: a timely screen, no disclosure of confidential information and
   timely written notice. Tamarack Code § 40-118(b).
 
 
-  The screen meets the first condition. It must exist when the employment begins and must
+  The screen meets the first condition. A screen must exist when the employment begins and must
   include written instructions and actual barriers to the file. § 40-118(b)(1); Pinecrest. Ours
   was in place three days before she started. The firm in Pinecrest gave only an oral warning
   and let its secretary work on the case. Our instructions were written, and the paralegal can
@@ -130,13 +130,14 @@ modelAnswer: >-
   The second condition, nondisclosure, also appears to be met. Under Pinecrest, an isolated slip
   that is promptly reported and passes no information does not defeat a screen. Harbor Glass may
   argue that the misdelivered envelope shows a leak. The envelope stayed sealed, however, and
-  she reported it within ten minutes. She and the litigation team all deny discussing the case.
+  the paralegal reported the mistake within ten minutes. She and the litigation team all deny
+  discussing the case.
 
 
   The third condition is not yet met. The firm must give the former firm written notice
   describing the screen within 14 days after the employment begins. § 40-118(b)(3). Fourteen
-  days after March 2 is March 16. Opposing counsel's knowledge of the hire does not excuse
-  notice, because Pinecrest makes it mandatory.
+  days after March 2 is March 16. Opposing counsel's knowledge of the hire is no substitute,
+  because Pinecrest makes written notice mandatory.
 
 
   Summit Bank v. Ridgeway Mills does not change the result. It refused to allow a screen for an

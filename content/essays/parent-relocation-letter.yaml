@@ -88,30 +88,30 @@ modelAnswer: >-
   schedule. Your April 27 text message does not meet those requirements.
 
 
-  Her father will have 30 days after receiving the notice to file an objection with the court.
-  His reply to your text is not such an objection, but it suggests that he will file one. If he
-  does, your daughter may not move until the judge approves. We should therefore send the notice
-  well before June 15 to leave time for a hearing. If he files nothing within the 30 days, you
-  may move as planned.
+  Your daughter's father will have 30 days after receiving the notice to file an objection with
+  the court. His reply to your text is not such an objection, but it suggests that he will file
+  one. If he does, your daughter may not move until the judge approves. We should therefore send
+  the notice well before June 15 to leave time for a hearing. If he files nothing within the 30
+  days, you may move as planned.
 
 
   You would have to prove that you are moving for honest reasons and that the move is best for
   your daughter. Several facts help you. The job pays $24,000 more a year, you tried to find
-  similar work nearby, and your parents can provide after-school care. Your offer of alternate
-  weekends, shared driving, six summer weeks and video calls would help preserve her
-  relationship with her father. Our state's highest court approved a similar move on similar
-  facts.
+  similar work nearby, and your parents can provide after-school care. You are also willing to
+  offer alternate weekends, shared driving, six summer weeks and video calls, which would help
+  preserve your daughter's relationship with her father. Our state's highest court approved a
+  similar move on similar facts.
 
 
-  The main difficulty is that her father is closely involved in her life. The move would end
-  their Wednesday evenings and probably his coaching, and the judge will weigh that loss. Losing
-  a midweek visit does not by itself decide the case, however.
+  The main difficulty is that your daughter's father is closely involved in her life. The move
+  would end their Wednesday evenings and probably his coaching, and the judge will weigh that
+  loss. Losing a midweek visit does not by itself decide the case, however.
 
 
-  You also asked about stopping visits until he pays the overdue support. Please do not. The law
-  does not allow it, and blocking visits or moving without notice could persuade the judge that
-  your reasons are not honest. You could even lose custody. We can instead ask the court to
-  enforce the support order.
+  You also asked about stopping visits until your former husband pays the overdue support.
+  Please do not. The law does not allow it, and blocking visits or moving without notice could
+  persuade the judge that your reasons are not honest. You could even lose custody. We can
+  instead ask the court to enforce the support order.
 
 
   Please call our office to arrange a meeting next week, so that we can prepare the notice for

@@ -105,10 +105,10 @@ modelAnswer: >-
 
 
   On January 17, 2026, an officer stopped the client at 9:10 p.m. for a broken taillight. At
-  9:19 p.m., the officer returned his documents with a written warning. When the client refused
-  a search, the officer said that he was "not going anywhere" until a dog came. The client
-  answered, "Okay." The dog alerted at 9:33 p.m., and the officer found 60 pills in the trunk.
-  The officer's stated grounds were shaking hands, an air freshener and the refusal.
+  9:19 p.m., the officer returned the client's documents with a written warning. When the client
+  refused a search, the officer said, "You're not going anywhere until the dog gets here." The
+  client answered, "Okay." The dog alerted at 9:33 p.m., and the officer found 60 pills in the
+  trunk. The officer's stated grounds were shaking hands, an air freshener and the refusal.
 
 
   DISCUSSION
@@ -116,7 +116,8 @@ modelAnswer: >-
 
   The initial stop was lawful. An officer may stop a car for an equipment violation and hold the
   driver long enough to check records and issue a warning. § 52-214(a). The taillight was
-  admittedly broken. That authority ended at 9:19 p.m., however, when the warning was complete.
+  admittedly broken. The officer's authority to hold the client ended at 9:19 p.m., however,
+  when the warning was complete.
 
 
   Any further detention requires reasonable suspicion or voluntary consent. § 52-214(b). State
@@ -134,14 +135,13 @@ modelAnswer: >-
   client's account never changed.
 
 
-  The client did not consent. Submitting to a command is not consent under Motorist. He said
-  "Okay" only after the officer told him that he could not leave, and he had just refused a
-  search.
+  The client did not consent. Submitting to a command is not consent under Motorist. The client
+  had just refused a search, and he said "Okay" only after being told that he could not leave.
 
 
   Evidence that results from an unlawful detention must be suppressed. § 52-214(c). Without the
   added detention, the client would have left before the dog arrived. The alert and the
-  discovery of the pills both resulted from it.
+  discovery of the pills both resulted from that detention.
 
 
   CONCLUSION

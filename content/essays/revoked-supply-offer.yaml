@@ -123,8 +123,8 @@ modelAnswer: >-
 
 
   The mill may cite Crestview Hotel v. Brightway Painting, which allowed a revocation because
-  nothing had been given to keep the offer open. That case applied the common law to services.
-  Flour is goods, so section 21 governs.
+  nothing had been given to keep the offer open. That case applied the common law to services. A
+  sale of flour is a sale of goods, so section 21 governs.
 
 
   The bakery's email did not end the offer. Under Ironwood Fence v. Delta Wire, a counteroffer
@@ -132,8 +132,8 @@ modelAnswer: >-
   refused the price and insisted on a lower one. The bakery, by contrast, said that it was
   "still considering" the offer and only asked about two loads. Nothing suggests that the mill
   relied on the email; it gave price as its reason for withdrawing. The offer thus remained
-  open, and the unconditional acceptance on February 20 formed a contract. The mill broke that
-  contract by refusing to deliver.
+  open, and the unconditional acceptance on February 20 formed a contract. The mill breached
+  that contract by refusing to deliver.
 
 
   The bakery can recover its added cost. A buyer that promptly makes a reasonable substitute

@@ -105,17 +105,20 @@ modelAnswer: >-
   a judge may treat the refusal as bad faith, although I cannot promise that result.
 
 
-  You also asked about fees and timing. If you sue and win, the law entitles you to reasonable
+  You also asked about our fees. If you sue and win, the law entitles you to reasonable
   attorney's fees from Foxglove in addition to your award. The court would decide what amount is
-  reasonable. Any lawsuit must be filed within one year after you moved out, which means by
-  March 31, 2027.
+  reasonable.
+
+
+  Your time to sue is limited. Any lawsuit must be filed within one year after you moved out,
+  which means by March 31, 2027.
 
 
   Please call or write this week to tell me whether we may send the demand. Please also send us
   your lease, the statement and its postmarked envelope, your photograph of the initialed note
   and your photographs of the apartment. The envelope and the note matter most, because together
   they show that Foxglove was late. If Foxglove contacts you or sends a check in the meantime,
-  please speak with me before you respond or deposit it.
+  please speak with me before you respond or deposit the check.
 
 
   Sincerely,
