@@ -47,7 +47,9 @@ items:
     kind: term
     prompt: Linking verb
     answer: A word such as "seem" or "become" that connects a subject to a description of it.
-    explanation: It is followed by an adjective, as in "The witness seems nervous."
+    explanation: >-
+      It can be followed by an adjective, as in "The witness seems nervous," or by a noun, as in
+      "She became a judge."
     authority: Standard English usage
   - id: communications-grammar-direct-object
     kind: term
@@ -66,7 +68,8 @@ items:
     prompt: Preposition
     answer: >-
       A word such as "in," "of" or "between" that relates a noun to the rest of the sentence.
-    explanation: A pronoun that follows one takes the objective case.
+    explanation: >-
+      A pronoun that serves as its object takes the objective case.
     authority: Standard English usage
   - id: communications-grammar-adverb
     kind: term
@@ -322,8 +325,8 @@ items:
       - has began
     answer: had begun
     explanation: >-
-      The forms are begin, began and begun, and a helping verb takes the past participle "begun."
-      "Began" stands alone and never follows "had."
+      The forms are begin, began and begun, and "had" takes the past participle "begun." "Began"
+      stands alone and never follows "had."
     authority: Standard English usage
   - id: communications-grammar-whole-clause
     kind: mcq

@@ -263,8 +263,9 @@ items:
       - An implied-in-fact contract
     answer: An implied-in-fact contract
     explanation: >-
-      The customer's conduct showed actual agreement to pay the posted price. A contract implied
-      in law is used only when there is no agreement at all.
+      The customer's conduct showed actual agreement to pay the posted price. A contract implied in law
+      rests on unjust enrichment, not on agreement, and is not needed when a real contract covers the
+      service.
     authority: Restatement (Second) of Contracts § 4
   - id: contracts-consideration-unrequested-paving
     kind: mcq

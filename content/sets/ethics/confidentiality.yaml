@@ -187,9 +187,9 @@ items:
       - No, because no exception covers this completed crime
     answer: No, because no exception covers this completed crime
     explanation: >-
-      An admission of a past crime in which the lawyer's services played no part stays confidential.
-      Being an officer of the court bars the lawyer from presenting false evidence but does not
-      allow informing on a client.
+      An admission of a past crime in which the lawyer's services played no part stays confidential. Being
+      an officer of the court bars the lawyer from presenting false evidence but does not allow the lawyer
+      to report this admission.
     authority: ABA Model Rule 1.6(a)-(b)
   - id: ethics-confidentiality-parent-calls
     kind: mcq

@@ -245,7 +245,8 @@ items:
     answer: The daughter's, because she is the client whoever pays the fee
     explanation: >-
       A person who pays the fee may not interfere with the lawyer's judgment or the client relationship.
-      Signing the fee agreement makes the father responsible for the bill, not the client.
+      Signing the fee agreement makes the father responsible for the bill but does not make him the
+      client.
     authority: ABA Model Rules 1.8(f) and 5.4(c)
   - id: ethics-conflicts-of-interest-group-offer
     kind: mcq
@@ -322,8 +323,8 @@ items:
     answer: When the client is independently represented in agreeing to it
     explanation: >-
       A prospective limit on malpractice liability requires that the client actually have independent
-      counsel. Written advice to seek counsel suffices only for settling a claim that has already
-      arisen.
+      counsel. Written advice to seek counsel, with a reasonable chance to do so, is the rule for
+      settling a claim or potential claim over past work.
     authority: ABA Model Rule 1.8(h)
   - id: ethics-conflicts-of-interest-stake-in-suit
     kind: mcq

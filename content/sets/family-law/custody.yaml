@@ -62,7 +62,8 @@ items:
     prompt: Home state
     answer: >-
       Where a child lived with a parent for the six consecutive months before a case began.
-    explanation: For a younger infant, it is where the child has lived since birth.
+    explanation: >-
+      For a child under six months old, it is where the child has lived since birth.
     authority: 28 U.S.C. § 1738A(b)(4)
   - id: family-law-custody-arrearage
     kind: term
@@ -166,8 +167,9 @@ items:
       - Enter a temporary emergency order
     answer: Enter a temporary emergency order
     explanation: >-
-      A state where the child is present may act temporarily to protect against abuse. It must
-      then communicate with any court that has jurisdiction.
+      A state where the child is present may act temporarily to protect against abuse. On learning of
+      a custody case or order in the state that has jurisdiction, the court must contact the court
+      there at once.
     authority: UCCJEA § 204
   - id: family-law-custody-visits-denied
     kind: mcq
@@ -181,8 +183,8 @@ items:
       - Suspend support until visits resume
     answer: Move to enforce the order
     explanation: >-
-      His remedy lies with the court, which can order makeup time or hold her in contempt. The
-      duty of support continues regardless.
+      His remedy lies with the court, which can order makeup time or hold her in contempt. He must
+      keep paying unless a court changes the support order.
     authority: Majority rule
   - id: family-law-custody-late-motion
     kind: mcq
@@ -196,8 +198,8 @@ items:
       - The date of the original order
     answer: July, when notice of the motion was given
     explanation: >-
-      Each installment becomes a judgment when due and cannot be reduced retroactively. The date
-      of the job loss does not control.
+      Each installment becomes a judgment when due and cannot be reduced for any period before notice
+      of the motion. The date of the job loss does not control.
     authority: 42 U.S.C. § 666(a)(9)
   - id: family-law-custody-quitting-work
     kind: mcq
@@ -301,8 +303,8 @@ items:
       - Unrestricted overnight visits
     answer: Supervised visitation
     explanation: >-
-      Courts restrict parenting time only as far as safety requires. Termination would permanently
-      end the relationship.
+      Courts restrict parenting time only as far as the child's safety and welfare require.
+      Termination would permanently end the relationship.
     authority: Uniform Marriage and Divorce Act
   - id: family-law-custody-obligor-out-of-state
     kind: mcq

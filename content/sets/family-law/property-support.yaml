@@ -319,8 +319,9 @@ items:
       - His income has risen since the wedding
     answer: It was grossly one-sided, and he hid most of his wealth
     explanation: >-
-      Unconscionability combined with lack of fair disclosure defeats an agreement. Getting less
-      than the law would give is the ordinary effect of one.
+      An unconscionable agreement fails if the challenger did not receive fair disclosure, did not
+      waive it and could not reasonably have known the facts. Getting less than the law would give is
+      the ordinary effect of such agreements.
     authority: Uniform Premarital Agreement Act § 6
   - id: family-law-property-support-health-coverage
     kind: mcq

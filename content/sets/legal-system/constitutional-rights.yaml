@@ -256,8 +256,9 @@ items:
       - The Takings Clause
     answer: The Free Exercise Clause
     explanation: >-
-      A law that singles out religious practice is not neutral and must pass strict scrutiny.
-      The Takings Clause does not apply, since no property is appropriated.
+      A law that singles out religious practice is not neutral and must pass strict scrutiny. The
+      Takings Clause is a poor fit, since the harm is to the church's worship and not to its
+      property.
     authority: Church of the Lukumi Babalu Aye v. City of Hialeah, 508 U.S. 520 (1993)
   - id: legal-system-constitutional-rights-land-for-highway
     kind: mcq

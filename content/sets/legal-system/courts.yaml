@@ -345,8 +345,8 @@ items:
       - The municipal court of limited jurisdiction
     answer: The trial court of general jurisdiction
     explanation: >-
-      A trial court of general jurisdiction hears civil cases of any size. Courts of limited jurisdiction
-      are confined to certain subjects or to claims below a dollar ceiling.
+      A trial court of general jurisdiction has no upper limit on the size of a civil claim. Courts of
+      limited jurisdiction are confined to certain subjects or to claims below a dollar ceiling.
     authority: State court organization
   - id: legal-system-courts-circuit-count
     kind: mcq

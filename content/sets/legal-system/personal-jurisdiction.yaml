@@ -365,8 +365,8 @@ items:
       - No, because a case cannot become moot after it is filed
     answer: No, unless the factory shows that the conduct cannot reasonably be expected to recur
     explanation: >-
-      Voluntarily stopping does not moot a case, or a defendant could restart after each dismissal.
-      The heavy burden rests on the defendant, not the plaintiff.
+      Voluntarily stopping does not by itself moot a case, since a defendant could otherwise restart
+      after each dismissal. The heavy burden rests on the defendant, not the plaintiff.
     authority: Friends of the Earth v. Laidlaw Environmental Services, 528 U.S. 167 (2000)
   - id: legal-system-personal-jurisdiction-senate-procedure
     kind: mcq

@@ -312,8 +312,9 @@ items:
       - File a notice in the federal court of appeals within 21 days
     answer: File a notice in the federal district court within 30 days
     explanation: >-
-      The defendant files a notice of removal in the district where the state case is pending,
-      then notifies the other parties and the state court. It needs no one's permission.
+      The defendant files a notice of removal in the district where the state case is pending, then
+      notifies the other parties and the state court. It needs neither a court's permission nor the
+      plaintiff's consent.
     authority: 28 U.S.C. § 1446(a), (b), (d)
   - id: legal-system-subject-matter-jurisdiction-holdout-defendant
     kind: mcq

@@ -331,8 +331,8 @@ items:
       - $5,000 to a friend
     answer: A piano to a niece
     explanation: >-
-      A separate signed writing may dispose of tangible personal property other than money. Cash,
-      accounts and land must pass under the will itself.
+      A separate signed writing may dispose of tangible personal property other than money. The list
+      cannot give away cash, accounts or land.
     authority: Uniform Probate Code § 2-513
   - id: probate-wills-replaced-car
     kind: mcq

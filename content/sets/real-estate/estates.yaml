@@ -170,7 +170,8 @@ items:
       - As tenants in partnership
     answer: As tenants in common
     explanation: >-
-      Modern law presumes a tenancy in common. A joint tenancy needs clear words of survivorship.
+      Modern law presumes a tenancy in common. A joint tenancy needs words that clearly show an intent
+      to create one.
     authority: Modern majority rule
   - id: real-estate-estates-library-grant
     kind: mcq

@@ -58,7 +58,7 @@ items:
     answer: >-
       The link shown when the harm would not have occurred but for the defendant's conduct.
     explanation: >-
-      It is also called actual cause, and it is decided before asking whether the harm was foreseeable.
+      It is also called actual cause, and it is usually analyzed before proximate cause.
     authority: Common law, majority rule
   - id: torts-negligence-proximate-cause
     kind: term
