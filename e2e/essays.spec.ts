@@ -1,3 +1,4 @@
+import { createEmail, signInFromSettings, startSignedIn } from './support/account';
 import {
   fetchEssayPrompt,
   finishWriting,
@@ -51,4 +52,27 @@ test('a locked assignment opens after the purchase', async ({ page, stack }) => 
   await buyPremium(page);
   await expect(page.getByRole('heading', { name: prompt.title })).toBeVisible();
   await expect(getButton(page, 'Start writing')).toBeVisible();
+});
+
+test("a guest's scored response reaches the account's second phone", async ({
+  page,
+  stack,
+  createDevice,
+}) => {
+  const prompt = await fetchEssayPrompt(stack.apiUrl, false);
+  await openAssignment(page, prompt);
+  await getButton(page, 'Start writing').click();
+  await writeResponse(page, RESPONSE_TEXT);
+  await finishWriting(page);
+  await scoreResponse(page, [0, prompt.rubric.organization.length, 0, 0]);
+  for (const name of ['Done', 'Back', 'Back']) await getButton(page, name).click();
+  const email = createEmail();
+  await signInFromSettings(page, stack.apiUrl, email);
+
+  const secondPhone = await createDevice();
+  await startSignedIn(secondPhone, stack.apiUrl, email);
+  await openEssays(secondPhone);
+  await secondPhone.getByRole('button', { name: /Self-score 4 of 16/ }).click();
+  await secondPhone.getByRole('radio', { name: 'Your response' }).click();
+  await expect(secondPhone.getByText(RESPONSE_TEXT)).toBeVisible();
 });

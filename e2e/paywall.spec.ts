@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { buildCatalog, getAreaSets } from '../src/domain/catalog';
 import { expect, test } from './support/fixtures';
-import { fetchContent, getButton, startAsGuest } from './support/learner';
+import { fetchContent, findSetRow, getButton, startAsGuest } from './support/learner';
 import {
   buyPremium,
   getLockedSetRows,
@@ -9,9 +10,14 @@ import {
   uninstallApp,
 } from './support/premium';
 
-async function expectAllSetsUnlocked(page: Page): Promise<void> {
-  await expect(page.getByRole('button', { name: / items, 0% mastered/ }).first()).toBeVisible();
-  await expect(getLockedSetRows(page)).toHaveCount(0);
+/** Study's list is virtualized, so this scrolls to the last set of every area. */
+async function expectAllSetsUnlocked(page: Page, apiUrl: string): Promise<void> {
+  const catalog = buildCatalog(await fetchContent(apiUrl));
+  for (const area of catalog.areas) {
+    const lastSet = getAreaSets(catalog, area.id).at(-1)!;
+    await findSetRow(page, lastSet.title);
+    await expect(getLockedSetRows(page)).toHaveCount(0);
+  }
 }
 
 test.beforeEach(async ({ page }) => {
@@ -31,12 +37,14 @@ test('acceptance 2: a free learner who opens a premium set sees the Paywall', as
 
 test('acceptance 9: a purchase unlocks all sets, and Restore unlocks them after a reinstall', async ({
   page,
+  stack,
 }) => {
+  test.slow();
   const title = await openPaywall(page);
   await buyPremium(page);
   await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
   await getButton(page, 'Back').click();
-  await expectAllSetsUnlocked(page);
+  await expectAllSetsUnlocked(page, stack.apiUrl);
 
   await uninstallApp(page);
   await startAsGuest(page);
@@ -44,7 +52,7 @@ test('acceptance 9: a purchase unlocks all sets, and Restore unlocks them after 
   await getButton(page, 'Restore purchase').click();
   await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
   await getButton(page, 'Back').click();
-  await expectAllSetsUnlocked(page);
+  await expectAllSetsUnlocked(page, stack.apiUrl);
 });
 
 test('a pending purchase that clears unlocks Premium at the next launch', async ({ page }) => {
@@ -56,7 +64,8 @@ test('a pending purchase that clears unlocks Premium at the next launch', async 
   await scriptFakeStore(page, 'Owned');
   await page.reload();
   await expect(page.getByText('Premium is unlocked. Thank you!')).toBeVisible();
-  await expectAllSetsUnlocked(page);
+  await expect(page.getByRole('button', { name: / items, 0% mastered/ }).first()).toBeVisible();
+  await expect(getLockedSetRows(page)).toHaveCount(0);
 });
 
 test('the Paywall opened offline gets its price on reconnect', async ({ page, context }) => {
@@ -66,4 +75,13 @@ test('the Paywall opened offline gets its price on reconnect', async ({ page, co
 
   await context.setOffline(false);
   await expect(getButton(page, 'Buy for $19.99')).toBeVisible();
+});
+
+test.describe('in a desktop window', () => {
+  test.use({ viewport: { width: 1280, height: 900 }, hasTouch: false });
+
+  test('a link beside the phone frame opens the fake store', async ({ page }) => {
+    await page.getByRole('link', { name: 'Fake store' }).click();
+    await expect(page.getByRole('radio', { name: 'Purchased' })).toBeChecked();
+  });
 });

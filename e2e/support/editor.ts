@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { runGo } from '../../scripts/lib/go';
+import { fetchCode } from './account';
 
 /** The address to which server/dev grants the editor role. */
 const EDITOR_EMAIL = 'editor@example.com';
@@ -23,9 +24,7 @@ export async function signInAsEditor(
 
   const login = startContentctl(['login', EDITOR_EMAIL]);
   await Promise.race([once(login.child.stdout!, 'data'), login]);
-  const response = await fetch(`${apiUrl}/dev/mail?email=${EDITOR_EMAIL}`);
-  const { code } = (await response.json()) as { code: string };
-  login.child.stdin!.end(`${code}\n`);
+  login.child.stdin!.end(`${await fetchCode(apiUrl, EDITOR_EMAIL)}\n`);
   await login;
 
   return async (...args) => (await startContentctl(args)).stdout;

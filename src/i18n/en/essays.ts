@@ -27,7 +27,7 @@ export const essays = {
   assignment: { task: 'Your task', facts: 'Facts', authorities: 'Authorities' },
   start: {
     timeLimit: '{{count}} minutes on the clock',
-    timeLimitHint: 'The facts and authorities open when you start.',
+    timeLimitHint: 'The facts open when you start.',
     autosave: 'Saved as you type',
     autosaveHint: 'Pause or leave, and pick up where you were.',
     scoring: 'Score it yourself',

@@ -20,7 +20,7 @@ export const paywall = {
   restore: 'Restore purchase',
   continueFree: 'Keep studying for free',
   offline: "You're offline. Connect to buy or restore Premium.",
-  ownedHeadline: 'Premium is yours, for life.',
+  ownedHeadline: 'Premium is yours, for\u00A0life.',
   outcomes: {
     purchased: 'Premium is unlocked. Thank you!',
     owned: 'Purchase restored. Premium is unlocked.',

@@ -69,6 +69,15 @@ test('the text and the time of a draft survive a kill', async () => {
   expect(screen.getByText('0:40')).toBeOnTheScreen();
 });
 
+test('a double tap on Start creates one draft', async () => {
+  const { essayDrafts } = await openEssays();
+  await pressButton(/A screening memo/);
+  const startButton = screen.getByRole('button', { name: 'Start writing' });
+  act(() => [1, 2].forEach(() => fireEvent.press(startButton)));
+  await advanceTime(100);
+  expect(essayDrafts.getState().drafts).toHaveLength(1);
+});
+
 test('a paused timer stands still', async () => {
   await startWriting('Text');
   await pressButton(/^Pause timer/);
@@ -98,6 +107,15 @@ test('a double tap on Save records one response in place of the draft', async ()
     { scores: { analysis: 2, organization: 0, grammar: 0, concision: 4 } },
   ]);
   expect(runtime.essayDrafts.getState().drafts).toEqual([]);
+});
+
+test('going back a criterion keeps its checked statements', async () => {
+  await startWriting('Screen the paralegal.');
+  await finishWriting();
+  await pressControl('checkbox', 'Spots the issue');
+  await pressButton('Next');
+  await pressButton('Previous');
+  expect(screen.getByRole('checkbox', { name: 'Spots the issue' })).toBeChecked();
 });
 
 test('leaving self-scoring asks first, and keeps the draft', async () => {

@@ -39,8 +39,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     if (hasPremium && destination) openDestination(destination);
   }, [hasPremium, destination]);
 
+  const isUnlockedHere = checkout.outcome === 'purchased' || checkout.outcome === 'owned';
   const footer = hasPremium ? (
-    <Button variant="accent" label={t('common.done')} onPress={() => navigation.goBack()} />
+    <>
+      {isUnlockedHere && !destination && <CheckoutNotice checkout={checkout} />}
+      <Button variant="accent" label={t('common.done')} onPress={() => navigation.goBack()} />
+    </>
   ) : (
     <>
       <CheckoutNotice checkout={checkout} />

@@ -34,8 +34,11 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
   function sendReport(): void {
     Keyboard.dismiss();
     const { reason, message, replyEmail } = submitForm();
-    if (reason) scrollRef.current?.scrollTo({ y: 0 });
-    else if (message || replyEmail) scrollRef.current?.scrollToEnd();
+    // The errors add to the content's height in the next frame.
+    requestAnimationFrame(() => {
+      if (reason) scrollRef.current?.scrollTo({ y: 0 });
+      else if (message || replyEmail) scrollRef.current?.scrollToEnd();
+    });
   }
 
   const title = t(itemId === undefined ? 'report.title.support' : 'report.title.item');

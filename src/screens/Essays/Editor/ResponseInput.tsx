@@ -70,6 +70,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.controlOff,
     borderWidth: 1,
     borderRadius: radii.card,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 }));

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet } from 'react-native';
@@ -5,6 +6,7 @@ import { type ScrollView, StyleSheet } from 'react-native';
 import { Badge } from '../../../components/atoms/Badge';
 import { Button } from '../../../components/atoms/Button';
 import { ListCard } from '../../../components/atoms/Card';
+import { IconButton } from '../../../components/atoms/IconButton';
 import { Row, Stack } from '../../../components/atoms/Layout';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { TapGuard } from '../../../components/atoms/TapGuard';
@@ -61,9 +63,9 @@ export function RubricSteps({ prompt, responseText, onSave }: RubricStepsProps) 
     <TapGuard key={criterion}>
       <Row>
         {previousCriterion && (
-          <Button
-            variant="secondary"
-            label={t('essays.scoring.previous')}
+          <IconButton
+            icon={ChevronLeft}
+            accessibilityLabel={t('essays.scoring.previous')}
             onPress={() => showCriterion(previousCriterion)}
           />
         )}

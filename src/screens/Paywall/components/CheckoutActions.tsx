@@ -1,4 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
@@ -11,6 +13,8 @@ import { BILLING_OUTCOME_TONES } from '../../../config/billingOutcomes';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { Checkout } from '../hooks/useCheckout';
+
+const TONE_ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 
 export function CheckoutNotice({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
@@ -26,13 +30,7 @@ export function CheckoutNotice({ checkout }: { checkout: Checkout }) {
   }
   if (outcome === undefined) return null;
   const tone = BILLING_OUTCOME_TONES[outcome];
-  return (
-    <Notice
-      tone={tone}
-      icon={tone === 'error' ? CircleAlert : undefined}
-      message={t(`paywall.outcomes.${outcome}`)}
-    />
-  );
+  return <Notice tone={tone} icon={TONE_ICONS[tone]} message={t(`paywall.outcomes.${outcome}`)} />;
 }
 
 export function CheckoutButtons({ checkout }: { checkout: Checkout }) {
