@@ -165,7 +165,7 @@ items:
     answer: It asks a federal court for an enforcement order
     explanation: >-
       A court orders compliance and can punish disobedience of its order as contempt. Agencies
-      have no contempt power of their own.
+      ordinarily have no contempt power of their own.
     authority: 5 U.S.C. § 555(d)
   - id: administrative-law-adjudication-refused-inspection
     kind: mcq

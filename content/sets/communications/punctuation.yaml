@@ -86,8 +86,8 @@ items:
     prompt: The phrase "a wholly owned subsidiary" is correctly written without a hyphen.
     answer: true
     explanation: >-
-      An adverb ending in -ly can only modify the next word, so no hyphen is needed. Compare "a
-      well-known firm."
+      "Wholly" is an -ly adverb and cannot be misread as describing the noun, so no hyphen is
+      needed. Compare "a well-known firm."
     authority: Standard English usage
   - id: communications-punctuation-indirect-question
     kind: tf
@@ -201,8 +201,8 @@ items:
       - The witness said, "The light was red."
     answer: The witness said, "The light was red."
     explanation: >-
-      A comma introduces the quotation, and the period goes inside the closing mark. Putting the
-      period outside is British practice.
+      A comma introduces the quotation, and the period goes inside the closing mark. American
+      style keeps it inside even when only a word or phrase is quoted.
     authority: Standard English usage
   - id: communications-punctuation-question-outside
     kind: mcq

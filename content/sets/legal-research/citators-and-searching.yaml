@@ -228,8 +228,8 @@ items:
       - negligen!
     answer: negligen!
     explanation: >-
-      The stem must stop at the last letter that all the variants share. The term negligent! would
-      miss "negligence."
+      The stem must not go past the last letter that all the variants share. The term negligent!
+      would miss "negligence."
     authority: Legal research convention
   - id: legal-research-citators-and-searching-new-citing-cases
     kind: mcq

@@ -87,7 +87,7 @@ items:
     answer: true
     explanation: >-
       The treatment covers both parties' names and the "v." between them. The comma after the
-      name and the rest of the citation are in ordinary type.
+      name, the volume, the reporter, the page and the year are in ordinary type.
     authority: The Bluebook, Bluepages B2
   - id: legal-research-citing-cases-year-argued
     kind: tf

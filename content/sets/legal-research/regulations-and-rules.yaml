@@ -220,8 +220,8 @@ items:
       - The eCFR website
     answer: Regulations.gov
     explanation: >-
-      Regulations.gov hosts rulemaking dockets, including public comments, for most federal agencies.
-      The eCFR shows only the text of rules in force.
+      Regulations.gov hosts rulemaking dockets, including public comments, for most federal
+      agencies. The eCFR gives the text of regulations, not the comments on them.
     authority: Legal research convention
   - id: legal-research-regulations-and-rules-power-to-issue
     kind: mcq

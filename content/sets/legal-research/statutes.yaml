@@ -186,7 +186,7 @@ items:
     answer: The definitions section of the same act or chapter
     explanation: >-
       A legislature's own definition controls and often sits near the start of the chapter. A
-      dictionary matters only if the statute leaves the word undefined.
+      dictionary is the fallback when the statute leaves the word undefined.
     authority: Legal research convention
   - id: legal-research-statutes-act-name
     kind: mcq

@@ -14,8 +14,8 @@ keyRules:
     Unless a form is specified, electronic information is produced as it is ordinarily maintained
     or in a reasonably usable form.
   - >-
-    Material prepared in anticipation of litigation is discoverable only on a showing of substantial
-    need and undue hardship.
+    Material prepared in anticipation of litigation is ordinarily discoverable only on a showing
+    of substantial need and undue hardship.
   - >-
     A party that withholds material as privileged must say so and describe it well enough for
     the claim to be tested.
@@ -329,8 +329,9 @@ items:
       - After she serves the written report that the rules require
     answer: Only in exceptional circumstances
     explanation: >-
-      A nontestifying consultant is ordinarily shielded from discovery and writes no report. The
-      exception covers cases such as a consultant's having tested a sample that no longer exists.
+      A nontestifying consultant is ordinarily shielded from discovery and need not provide a
+      report. The exception covers cases such as a consultant's having tested a sample that no
+      longer exists.
     authority: Fed. R. Civ. P. 26(b)(4)(D)
   - id: litigation-e-discovery-collection-method
     kind: mcq
