@@ -58,10 +58,10 @@ export const progress = {
     needsAreas: 'Answer new multiple-choice questions in more areas to see your likely score.',
     explain: 'How the likely score works',
     method:
-      "It counts your multiple-choice answers from the last {{maxAgeDays}} days, and only for questions that were new to you or that you hadn't seen for 14 days. Recent answers count more, and each area is weighted as it is in your exam.",
+      'It uses your last {{maxAgeDays}} days of multiple-choice answers, to questions that were new or unseen for 14 days. Areas count as they do in your exam.',
     limits:
-      "The range should hold your score on Pincite's questions about 9 times in 10. The real exam asks different questions, so it's a guide and not a promise.",
-    evidence: 'Yours is based on {{count}} answers.',
+      "The range should hold your score on Pincite's questions 9 times in 10. Your real exam may differ.",
+    evidence: 'Based on {{count}} answers.',
     dismiss: 'Got it',
   },
   scores: {
