@@ -118,8 +118,8 @@ items:
       conflicts.
     answer: true
     explanation: >-
-      The filing office checks only that the name can be distinguished from others in its own
-      records. A separate trademark search is needed to find competing rights.
+      The filing office generally compares the name only with others in its own records. A
+      separate trademark search is needed to find competing rights.
     authority: Model Bus. Corp. Act § 4.01
   - id: business-organizations-corporate-formation-professional-shield
     kind: tf

@@ -274,8 +274,8 @@ items:
     answer: The private offering exemption
     explanation: >-
       An issuer need not register a transaction that involves no public offering, as when the
-      buyers can fend for themselves. The other exemptions depend on the kind of issuer or instrument,
-      and a startup's stock fits none of them.
+      buyers can fend for themselves. The exemptions for charities, governments and commercial
+      paper depend on the kind of issuer or instrument, and a startup's stock fits none of them.
     authority: 15 U.S.C. § 77d(a)(2)
   - id: business-organizations-finance-and-changes-overheard-deal
     kind: mcq

@@ -103,8 +103,8 @@ items:
     answer: true
     explanation: >-
       A misrepresentation that is either fraudulent or material makes a contract voidable if the
-      other party justifiably relied on it. Knowledge of falsity is needed for fraud, but not
-      for rescission.
+      other party justifiably relied on it. Fraud requires knowledge of the falsity or reckless
+      indifference to it, but rescission does not.
     authority: Restatement (Second) of Contracts § 164
   - id: contracts-defenses-standard-forms
     kind: tf

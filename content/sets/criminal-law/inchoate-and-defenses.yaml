@@ -9,8 +9,8 @@ keyRules:
   - >-
     Conspiracy is an agreement to commit a crime, and many statutes also require an overt act.
   - >-
-    Deadly force is justified only by a reasonable belief in an imminent threat of death or serious
-    bodily harm.
+    Deadly force in self-defense generally requires a reasonable belief in an imminent threat of
+    death or serious bodily harm.
   - >-
     Insanity concerns the defendant's mind at the time of the offense, and competency concerns
     the time of the proceedings.
@@ -336,8 +336,8 @@ items:
       - A gun may be used only at home
     answer: The force was out of proportion
     explanation: >-
-      Deadly force may answer only a threat of death or serious bodily harm. The slap was unlawful,
-      but it justified only nondeadly force.
+      Deadly force requires a threat of death or serious bodily harm or, in many states, of a
+      forcible felony. The slap was unlawful, but it justified only nondeadly force.
     authority: Common law, majority rule
   - id: criminal-law-inchoate-and-defenses-unread-statute
     kind: mcq

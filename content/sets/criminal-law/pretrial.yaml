@@ -114,7 +114,7 @@ items:
     answer: false
     explanation: >-
       Warnings are a condition of using statements from custodial questioning, not of making an
-      arrest. If no questions are asked, their absence has no effect.
+      arrest. If there is no interrogation, their absence has no effect.
     authority: Miranda v. Arizona, 384 U.S. 436 (1966)
   - id: criminal-law-pretrial-preventive-detention
     kind: tf

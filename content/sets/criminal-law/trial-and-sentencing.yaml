@@ -5,8 +5,8 @@ order: 6
 isPremium: true
 keyRules:
   - >-
-    A defendant facing more than six months in prison has a right to an impartial jury, whose
-    guilty verdict must be unanimous.
+    A defendant charged with an offense punishable by more than six months in prison has a right
+    to an impartial jury, whose guilty verdict must be unanimous.
   - >-
     The accused may confront the prosecution's witnesses, compel defense witnesses to attend and
     choose whether to testify.

@@ -170,8 +170,8 @@ items:
       - His parents
     answer: His parents
     explanation: >-
-      With no spouse or descendants, the estate goes to the parents. Siblings take only in place
-      of a parent who has died.
+      With no spouse or descendants, the estate goes to the parents. The sister takes nothing
+      while both parents are living.
     authority: Uniform Probate Code § 2-103
   - id: probate-intestacy-branch-shares
     kind: mcq
@@ -349,7 +349,8 @@ items:
       - Yes, but only if she was still supporting him
       - No, because they lived apart for over a year
     answer: Yes, because the marriage had not been legally ended
-    explanation: Spousal status lasts until divorce or annulment. Living apart does not end it.
+    explanation: >-
+      Spousal status ordinarily lasts until divorce or annulment. Living apart does not end it.
     authority: Uniform Probate Code § 2-802
   - id: probate-intestacy-community-half
     kind: mcq

@@ -83,8 +83,9 @@ items:
     prompt: The sale of an apartment building ends the existing tenants' leases.
     answer: false
     explanation: >-
-      The buyer takes the building subject to the leases and becomes the new landlord. A lease
-      ends on a sale only if it says so.
+      The buyer takes the building subject to the leases and becomes the new landlord. An ordinary
+      sale does not end a lease unless the lease says so, although foreclosure of an earlier
+      mortgage can.
     authority: Common law of landlord and tenant
   - id: real-estate-leases-oral-three-years
     kind: tf

@@ -171,8 +171,8 @@ items:
       - The buyer alone, having assumed the debt
     answer: Both the buyer and the seller
     explanation: >-
-      The buyer becomes primarily liable and the seller remains liable as a surety. Only the lender's
-      release or a novation frees the seller.
+      The buyer becomes primarily liable and the seller remains liable as a surety. The assumption
+      alone does not free the seller, although a release or novation by the lender would.
     authority: Law of mortgages
   - id: real-estate-mortgages-dividing-proceeds
     kind: mcq

@@ -364,7 +364,7 @@ items:
     answer: No, because it used only lawful means to compete
     explanation: >-
       Competition by proper means is privileged, even when it is meant to win a rival's customers.
-      Expected business is protected only against improper means, such as lies or threats.
+      The privilege would be lost by using improper means, such as lies or threats.
     authority: Restatement (Second) of Torts § 768
   - id: torts-defamation-and-privacy-acreage-report
     kind: mcq
