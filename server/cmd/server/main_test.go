@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"net/http"
-	"regexp"
 	"slices"
 	"strings"
 	"testing"
@@ -14,24 +13,14 @@ import (
 
 	"pincite/server/dev/apitest"
 	"pincite/server/dev/testdb"
-	"pincite/server/internal/app"
 	"pincite/server/internal/editorclient"
 	"pincite/server/internal/model"
 )
 
-// findFreeAddress returns a loopback address that nothing listens on.
-func findFreeAddress(t *testing.T) string {
-	t.Helper()
-	listener, err := app.Listen(t.Context(), "127.0.0.1:0")
-	require.NoError(t, err)
-	require.NoError(t, listener.Close())
-	return listener.Addr().String()
-}
-
 func buildEnvironment(t *testing.T, overrides ...string) []string {
 	t.Helper()
 	return append([]string{
-		"DATABASE_URL=" + testdb.Create(t), "JWT_SECRET=" + apitest.Secret, "REDIS_URL=redis://" + findFreeAddress(t),
+		"DATABASE_URL=" + testdb.Create(t), "JWT_SECRET=" + apitest.Secret, "REDIS_URL=redis://" + apitest.FindFreeAddress(t),
 		"SMTP_HOST=127.0.0.1", "SMTP_FROM=codes@example.com", "SMTP_SECURITY=none", "EXHIBIT_DIR=" + t.TempDir(),
 		"HTTP_ADDR=127.0.0.1:0", "LOG_LEVEL=error",
 	}, overrides...)
@@ -55,7 +44,7 @@ func TestUnusableSettingIsNamed(t *testing.T) {
 }
 
 func TestLearnerSignsInOverSMTPAndSyncsWithRedisDown(t *testing.T) {
-	smtpServer, address := apitest.StartSMTPServer(t), findFreeAddress(t)
+	smtpServer, address := apitest.StartSMTPServer(t), apitest.FindFreeAddress(t)
 	environment := buildEnvironment(t, "HTTP_ADDR="+address, fmt.Sprint("SMTP_PORT=", smtpServer.Port))
 	apitest.RunInBackground(t, func(ctx context.Context) error { return run(ctx, nil, environment) })
 	probe := editorclient.Client{BaseURL: "http://" + address}
@@ -63,8 +52,7 @@ func TestLearnerSignsInOverSMTPAndSyncsWithRedisDown(t *testing.T) {
 	client := apitest.NewClient(t, probe.BaseURL)
 
 	client.Post("/auth/code", model.CodeRequest{Email: "ann@example.com"}).RequireStatus(202)
-	code := regexp.MustCompile(`code is (\d{6})`).FindStringSubmatch(smtpServer.Received.String())[1]
-	client.Credentials = apitest.Decode[model.Credentials](client.VerifyCode("ann@example.com", code))
+	client.Credentials = apitest.Decode[model.Credentials](client.VerifyCode("ann@example.com", smtpServer.GetLatestCode()))
 
 	client.Post("/attempts", apitest.NewAttemptBatch(1)).RequireStatus(200)
 	client.Get("/dev/mail?email=ann@example.com").RequireStatus(404)

@@ -16,6 +16,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"pincite/server/dev/standin"
+	"pincite/server/dev/subprocess"
 	"pincite/server/dev/testdb"
 	"pincite/server/internal/app"
 	"pincite/server/internal/exhibit"
@@ -77,6 +78,14 @@ func (s *Server) run() {
 	s.URL, s.App = "http://"+listener.Addr().String(), app.New(s.Options)
 	RunInBackground(s.t, func(ctx context.Context) error { return s.Run(ctx, listener) })
 	s.NewGuest().Get("/readyz").RequireStatus(200)
+}
+
+// FindFreeAddress returns a loopback address that nothing listens on.
+func FindFreeAddress(t testing.TB) string {
+	t.Helper()
+	address, err := subprocess.FindFreeAddress(t.Context())
+	require.NoError(t, err)
+	return address.String()
 }
 
 // RunInBackground calls run until the test ends, then waits for it and expects no error.

@@ -2,9 +2,14 @@
 package localdb
 
 import (
+	"cmp"
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
+	"net/url"
+	"os"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgerrcode"
@@ -19,6 +24,17 @@ import (
 const DefaultURL = "postgres://localhost:5432/pincite_dev"
 
 const connectTimeout = 5 * time.Second
+
+// NewTemporaryURL returns the URL of a database whose name is namePrefix and a random suffix.
+// TEST_DATABASE_URL, or else DATABASE_URL, gives the server.
+func NewTemporaryURL(namePrefix string) (string, error) {
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), os.Getenv("DATABASE_URL"), DefaultURL))
+	if err != nil || !strings.HasPrefix(databaseURL.Scheme, "postgres") || databaseURL.Query().Has("dbname") {
+		return "", errors.New("TEST_DATABASE_URL or DATABASE_URL must be a postgres:// URL with the database name in its path")
+	}
+	databaseURL.Path = "/" + namePrefix + strings.ToLower(rand.Text())
+	return databaseURL.String(), nil
+}
 
 // CreateIfMissing creates the database that databaseURL names, unless it exists.
 func CreateIfMissing(ctx context.Context, databaseURL string) error {

@@ -12,6 +12,7 @@ import (
 	"strings"
 	"sync"
 
+	"pincite/server/internal/auth"
 	"pincite/server/internal/mail"
 	"pincite/server/internal/model"
 )
@@ -46,7 +47,7 @@ func (m *Mailbox) Send(_ context.Context, message mail.Message) error {
 func (m *Mailbox) ListMessages(email string) []mail.Message {
 	m.mutex.Lock()
 	defer m.mutex.Unlock()
-	return slices.Clone(m.byRecipient[strings.ToLower(strings.TrimSpace(email))])
+	return slices.Clone(m.byRecipient[auth.FoldEmail(email)])
 }
 
 // GetLatestCode returns the last sign-in code sent to email, or "".

@@ -2,12 +2,7 @@
 package testdb
 
 import (
-	"cmp"
 	"context"
-	"crypto/rand"
-	"net/url"
-	"os"
-	"strings"
 	"testing"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -18,16 +13,12 @@ import (
 )
 
 // ReserveURL returns the URL of a database that does not exist yet, and drops it when the test ends.
-// TEST_DATABASE_URL, or else DATABASE_URL, gives the server.
 func ReserveURL(t testing.TB) string {
 	t.Helper()
-	databaseURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), os.Getenv("DATABASE_URL"), localdb.DefaultURL))
+	databaseURL, err := localdb.NewTemporaryURL("pincite_test_")
 	require.NoError(t, err)
-	require.Contains(t, []string{"postgres", "postgresql"}, databaseURL.Scheme, "tests need the database setting in URL form")
-	require.False(t, databaseURL.Query().Has("dbname"), "tests need the database name in the URL's path")
-	databaseURL.Path = "/pincite_test_" + strings.ToLower(rand.Text())
-	t.Cleanup(func() { require.NoError(t, localdb.Drop(context.Background(), databaseURL.String())) })
-	return databaseURL.String()
+	t.Cleanup(func() { require.NoError(t, localdb.Drop(context.Background(), databaseURL)) })
+	return databaseURL
 }
 
 // Create returns the URL of an empty database.

@@ -16,6 +16,9 @@ import (
 // MinLearnerCount is the number of learners below which an item's share is mostly noise.
 const MinLearnerCount = 20
 
+// MaxAccountCount is the number of newest accounts whose answers count, which bounds the cost of Compute.
+const MaxAccountCount = 20_000
+
 // Compute replaces the stored statistics. It counts each learner's first graded answer to each item;
 // flashcards are graded by the learner and matching by elimination, so neither counts.
 func Compute(ctx context.Context, pool *pgxpool.Pool) error {
@@ -28,9 +31,10 @@ func Compute(ctx context.Context, pool *pgxpool.Pool) error {
 			SELECT item_id, count(*), count(*) FILTER (WHERE correct)
 			FROM (
 				SELECT DISTINCT ON (user_id, item_id) item_id, correct FROM attempts
-				WHERE mode IN ('mcq', 'tf', 'exam') ORDER BY user_id, item_id, answered_at, id
+				WHERE mode IN ('mcq', 'tf', 'exam') AND user_id IN (SELECT id FROM users ORDER BY created_at DESC LIMIT $2)
+				ORDER BY user_id, item_id, answered_at, id
 			) AS first_answers
-			GROUP BY item_id HAVING count(*) >= $1`, MinLearnerCount)
+			GROUP BY item_id HAVING count(*) >= $1`, MinLearnerCount, MaxAccountCount)
 		return err
 	})
 }

@@ -41,7 +41,7 @@ func TestDeleteAccountRemovesEveryRow(t *testing.T) {
 	resetProgress(phone, uuid.New())
 	uploadEveryKind(phone, 1)
 	supportMessage := newReport("Hello")
-	supportMessage.ReplyEmail = new(" Editor@example.com")
+	supportMessage.ReplyEmail = new(" Editor@example.com\u00a0\n")
 	phone.Post("/reports", supportMessage).RequireStatus(202)
 	server.RequestCode(phone, apitest.EditorEmail)
 

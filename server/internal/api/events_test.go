@@ -25,10 +25,7 @@ type eventSocket struct {
 // openSocket returns once the server has handled the token, which it does before it answers a later ping.
 func openSocket(t *testing.T, serverURL, token string) eventSocket {
 	t.Helper()
-	connection, response, err := websocket.DefaultDialer.Dial("ws"+strings.TrimPrefix(serverURL, "http")+"/events", nil)
-	require.NoError(t, err)
-	require.NoError(t, response.Body.Close())
-	t.Cleanup(func() { _ = connection.Close() })
+	connection := apitest.DialEvents(t, serverURL)
 	socket := eventSocket{t, connection, make(chan model.EventType, 100)}
 	var hasPong atomic.Bool
 	connection.SetPongHandler(func(string) error { hasPong.Store(true); return nil })

@@ -11,6 +11,7 @@ import (
 
 	"pincite/server/dev/apitest"
 	"pincite/server/internal/app"
+	"pincite/server/internal/mail"
 	"pincite/server/internal/model"
 )
 
@@ -111,4 +112,17 @@ func TestReportsAreRateLimited(t *testing.T) {
 	guest.Post("/reports", newReport("first")).RequireStatus(202)
 
 	guest.Post("/reports", newReport("second")).RequireError(429, model.ErrorCodeRateLimited)
+}
+
+func TestRefusedRecipientUsesQuota(t *testing.T) {
+	t.Parallel()
+	mailer, err := mail.NewSMTPMailer(mail.SMTPConfig{
+		Host: "127.0.0.1", Port: apitest.StartSMTPServer(t).Port, From: "codes@example.com", Security: "none",
+	})
+	require.NoError(t, err)
+	guest := apitest.Start(t, allowOneRequestPerClient, func(options *app.Options) { options.Mailer = mailer }).NewGuest()
+
+	postCodeRequest(guest, apitest.RefusedRecipient).RequireError(503, model.ErrorCodeMailUnavailable)
+
+	postCodeRequest(guest, apitest.RefusedRecipient).RequireError(429, model.ErrorCodeRateLimited)
 }

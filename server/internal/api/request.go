@@ -1,8 +1,8 @@
 package api
 
 import (
-	"bytes"
 	"errors"
+	"io"
 	"net/http"
 	"net/netip"
 	"slices"
@@ -29,12 +29,16 @@ func readBody(w http.ResponseWriter, r *http.Request, maxBytes int64) ([]byte, e
 	if r.ContentLength > maxBytes {
 		return nil, describeReadError(&http.MaxBytesError{Limit: maxBytes})
 	}
-	var buffer bytes.Buffer
-	buffer.Grow(int(min(max(r.ContentLength, 0), maxSmallBodyBytes)) + bytes.MinRead)
-	if _, err := buffer.ReadFrom(http.MaxBytesReader(w, r.Body, maxBytes)); err != nil {
+	// The request's context does not interrupt a read, so a stalled body needs the connection's deadline.
+	deadline, _ := r.Context().Deadline()
+	if err := http.NewResponseController(w).SetReadDeadline(deadline); err != nil {
+		return nil, err
+	}
+	body, err := io.ReadAll(http.MaxBytesReader(w, r.Body, maxBytes))
+	if err != nil {
 		return nil, describeReadError(err)
 	}
-	return buffer.Bytes(), nil
+	return body, nil
 }
 
 func describeReadError(err error) error {

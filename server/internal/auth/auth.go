@@ -3,6 +3,7 @@ package auth
 
 import (
 	"context"
+	"errors"
 	netmail "net/mail"
 	"strings"
 	"time"
@@ -27,9 +28,12 @@ type Service struct {
 	MaxCodesPerClient int
 }
 
-// NormalizeEmail trims and lowercases a bare address, and refuses anything else.
+// FoldEmail trims and lowercases text, which gives the form in which addresses are stored and compared.
+func FoldEmail(text string) string { return strings.ToLower(strings.TrimSpace(text)) }
+
+// NormalizeEmail folds a bare address, and refuses anything else.
 func NormalizeEmail(text string) (string, error) {
-	email := strings.ToLower(strings.TrimSpace(text))
+	email := FoldEmail(text)
 	address, err := netmail.ParseAddress(email)
 	_, domain, _ := strings.Cut(email, "@")
 	if err != nil || address.Address != email || !strings.Contains(domain, ".") || strings.HasPrefix(domain, "[") {
@@ -54,8 +58,7 @@ func SetEditorRole(ctx context.Context, db database.Querier, email string, isEdi
 
 // PurgeExpired deletes expired codes and tokens.
 func (s *Service) PurgeExpired(ctx context.Context) error {
-	_, err := s.Pool.Exec(ctx, `
-		WITH purged_codes AS (DELETE FROM sign_in_codes WHERE expires_at <= $1)
-		DELETE FROM tokens WHERE expires_at <= $1`, s.Now())
-	return err
+	return errors.Join(
+		database.DeleteExpiredRows(ctx, s.Pool, "sign_in_codes", s.Now()),
+		database.DeleteExpiredRows(ctx, s.Pool, "tokens", s.Now()))
 }

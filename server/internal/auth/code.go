@@ -65,10 +65,11 @@ func (s *Service) SendCode(ctx context.Context, email, client string) error {
 		To: email, Subject: code + " is your Pincite code", Body: fmt.Sprintf(codeMailBody, code, codeLifetime.Minutes()),
 	}
 	if err := s.Mailer.Send(ctx, message); err != nil {
-		return &apperror.Error{
-			Code: model.ErrorCodeMailUnavailable, Message: "the sign-in code could not be mailed",
-			Cause: errors.Join(err, s.Limiter.Refund(ctx, quotas...)),
+		// A refused recipient is not refunded, or a client could send the mail server any number of them.
+		if !errors.Is(err, mail.ErrRecipientRefused) {
+			err = errors.Join(err, s.Limiter.Refund(ctx, quotas...))
 		}
+		return &apperror.Error{Code: model.ErrorCodeMailUnavailable, Message: "the sign-in code could not be mailed", Cause: err}
 	}
 	_, err = s.Pool.Exec(ctx, `
 		INSERT INTO sign_in_codes (email_hash, client_hash, code_hash, expires_at) VALUES ($1, $2, $3, $4)
@@ -99,20 +100,23 @@ func (s *Service) VerifyCode(ctx context.Context, request model.VerifyRequest, c
 		return model.Credentials{}, err
 	}
 	var credentials model.Credentials
-	err = pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		// Of concurrent requests with the right code, only one deletes its row.
-		deleted, err := tx.Exec(ctx, `DELETE FROM sign_in_codes WHERE email_hash = $1 AND code_hash = $2`,
-			s.hashEmail(email), codeHash)
-		if err != nil {
+	err = pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) (err error) {
+		// The user's row is locked before the code's, in the same order as by account deletion.
+		if credentials, err = s.issueToken(ctx, tx, email); err != nil {
 			return err
 		}
-		if deleted.RowsAffected() == 0 {
+		// Of concurrent requests with the right code, only one deletes its row; the others roll back.
+		deleted, err := tx.Exec(ctx, `DELETE FROM sign_in_codes WHERE email_hash = $1 AND code_hash = $2`,
+			s.hashEmail(email), codeHash)
+		if err == nil && deleted.RowsAffected() == 0 {
 			return newCodeExpiredError()
 		}
-		credentials, err = s.issueToken(ctx, tx, email)
 		return err
 	})
-	return credentials, err
+	if err != nil {
+		return model.Credentials{}, err
+	}
+	return credentials, nil
 }
 
 // countTry uses one try of every live code of email, and fails unless codeHash is one of them.

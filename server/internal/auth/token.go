@@ -93,8 +93,11 @@ func (s *Service) RevokeToken(ctx context.Context, session Session) error {
 	})
 }
 
-// DeleteCodes deletes the outstanding sign-in codes of email.
+// DeleteCodes deletes the outstanding sign-in codes of email. It locks them in the same order as countTry.
 func (s *Service) DeleteCodes(ctx context.Context, tx pgx.Tx, email string) error {
-	_, err := tx.Exec(ctx, `DELETE FROM sign_in_codes WHERE email_hash = $1`, s.hashEmail(email))
+	_, err := tx.Exec(ctx, `
+		DELETE FROM sign_in_codes WHERE email_hash = $1 AND client_hash IN (
+			SELECT client_hash FROM sign_in_codes WHERE email_hash = $1 ORDER BY client_hash FOR UPDATE
+		)`, s.hashEmail(email))
 	return err
 }

@@ -66,6 +66,15 @@ func QueryRows[T any](ctx context.Context, db Querier, scan pgx.RowToFunc[T], sq
 	return pgx.CollectRows(rows, scan)
 }
 
+// DeleteExpiredRows deletes the rows of table whose expires_at is not after now. It skips locked rows,
+// because waiting for one while holding others could deadlock with a request.
+func DeleteExpiredRows(ctx context.Context, db Querier, table string, now time.Time) error {
+	_, err := db.Exec(ctx, fmt.Sprintf(`
+		DELETE FROM %[1]s WHERE ctid = ANY(ARRAY(SELECT ctid FROM %[1]s WHERE expires_at <= $1 FOR UPDATE SKIP LOCKED))`,
+		pgx.Identifier{table}.Sanitize()), now)
+	return err
+}
+
 // DescribeConnectError turns a connection failure into one line that says what to do.
 // It returns any other error unchanged.
 func DescribeConnectError(err error) error {

@@ -35,6 +35,16 @@ func TestMigrationsRunUpDownAndUp(t *testing.T) {
 	assert.ElementsMatch(t, migratedTables, listTables())
 }
 
+func TestNewerSchemaIsRefused(t *testing.T) {
+	databaseURL := testdb.Create(t)
+	_, err := testdb.Open(t, databaseURL).Exec(t.Context(), `UPDATE schema_migrations SET version = version + 1`)
+	require.NoError(t, err)
+
+	_, err = database.Open(t.Context(), databaseURL)
+
+	assert.ErrorContains(t, err, "newer than this build")
+}
+
 // Each file in testdata is a pg_dump of a released schema version with the same sample data.
 func TestDumpOfEachVersionOpens(t *testing.T) {
 	paths, err := filepath.Glob("testdata/version-*.sql")

@@ -3,6 +3,7 @@ package database
 import (
 	"errors"
 	"fmt"
+	"io/fs"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
@@ -33,8 +34,12 @@ func applyMigrations(config *pgx.ConnConfig) error {
 		return err
 	}
 	defer func() { _, _ = migrator.Close() }()
-	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+	switch err := migrator.Up(); {
+	case err == nil || errors.Is(err, migrate.ErrNoChange):
+		return nil
+	case errors.Is(err, fs.ErrNotExist):
+		return fmt.Errorf("the database's schema is newer than this build: run the build that migrated it (%w)", err)
+	default:
 		return fmt.Errorf("apply migrations: %w", err)
 	}
-	return nil
 }

@@ -3,6 +3,8 @@ package mail
 
 import (
 	"context"
+	"crypto/tls"
+	"crypto/x509"
 	"errors"
 	"fmt"
 	"time"
@@ -10,7 +12,13 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
-const sendTimeout = 10 * time.Second
+const (
+	sendTimeout           = 10 * time.Second
+	minPermanentErrorCode = 500
+)
+
+// ErrRecipientRefused is the mail server's permanent refusal of a recipient.
+var ErrRecipientRefused = errors.New("recipient refused")
 
 // Message is a plain-text mail to one recipient.
 type Message struct {
@@ -33,6 +41,8 @@ type SMTPConfig struct {
 	Password string `env:"PASSWORD"`
 	// Security is starttls, tls or none.
 	Security string `env:"SECURITY" envDefault:"starttls"`
+	// CACertificates is the PEM text of the authorities to trust in place of the system's.
+	CACertificates string `env:"CA_FILE,file"`
 }
 
 // SMTPMailer opens one SMTP connection per message.
@@ -53,6 +63,13 @@ func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	default:
 		return nil, fmt.Errorf("SMTP_SECURITY is %q: expected starttls, tls or none", config.Security)
+	}
+	if config.CACertificates != "" {
+		roots := x509.NewCertPool()
+		if !roots.AppendCertsFromPEM([]byte(config.CACertificates)) {
+			return nil, errors.New("SMTP_CA_FILE holds no PEM certificate")
+		}
+		options = append(options, gomail.WithTLSConfig(&tls.Config{ServerName: config.Host, RootCAs: roots}))
 	}
 	if config.Username != "" {
 		options = append(options, gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
@@ -77,9 +94,15 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	outgoing.Subject(message.Subject)
 	outgoing.SetBodyString(gomail.TypeTextPlain, message.Body)
 	err := m.client.DialAndSendWithContext(ctx, outgoing)
-	if sendError, ok := errors.AsType[*gomail.SendError](err); ok {
-		// The text of a SendError repeats the recipient.
+	// The text of a SendError repeats the recipient, so only its code and reason are returned.
+	switch sendError, ok := errors.AsType[*gomail.SendError](err); {
+	case outgoing.IsDelivered():
+		return nil // A failed RSET or QUIT does not recall an accepted message.
+	case !ok:
+		return err
+	case sendError.Reason == gomail.ErrSMTPRcptTo && sendError.ErrorCode() >= minPermanentErrorCode:
+		return fmt.Errorf("%w: SMTP error %d", ErrRecipientRefused, sendError.ErrorCode())
+	default:
 		return fmt.Errorf("SMTP error %d while %s", sendError.ErrorCode(), sendError.Reason)
 	}
-	return err
 }

@@ -40,3 +40,7 @@ func TestStartTLSIsMandatory(t *testing.T) {
 	require.ErrorContains(t, sendMessage(t, server, "starttls", "ann@example.com"), "STARTTLS")
 	assert.Empty(t, server.Received.String())
 }
+
+func TestAcceptedMessageSucceedsDespiteDisconnection(t *testing.T) {
+	assert.NoError(t, sendMessage(t, apitest.StartSMTPServer(t), "none", apitest.DisconnectingRecipient))
+}

@@ -1,8 +1,11 @@
 package progress
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
+	"fmt"
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -13,6 +16,9 @@ import (
 
 // MaxBatchSize is the number of records that one upload may hold.
 const MaxBatchSize = 500
+
+// maxRecordTokenCount is twice the JSON tokens of the largest exam session that its schema allows.
+const maxRecordTokenCount = 50_000
 
 // Batch is the validated body of an upload.
 type Batch[T any] struct {
@@ -29,19 +35,19 @@ func DecodeBatch[T any](body []byte, field string) (Batch[T], error) {
 	if syntaxError, ok := errors.AsType[*json.SyntaxError](err); ok {
 		return batch, apperror.NewInvalidRequest("malformed JSON: %v", syntaxError)
 	}
-	var rawRecords []json.RawMessage
-	if json.Unmarshal(envelope[field], &rawRecords) != nil || rawRecords == nil {
+	rawRecords, ok := splitRecords(envelope[field])
+	if !ok {
 		return batch, apperror.NewInvalidRequest("%s: value must be an array", field)
 	}
 	if raw, ok := envelope["resetGeneration"]; ok && (json.Unmarshal(raw, &batch.ResetGeneration) != nil || batch.ResetGeneration < 0) {
 		return batch, apperror.NewInvalidRequest("resetGeneration: value must be a non-negative 32-bit integer")
 	}
 	if len(rawRecords) > MaxBatchSize {
-		return batch, apperror.New(model.ErrorCodeBodyTooLarge, "%s has %d records: the limit is %d", field, len(rawRecords), MaxBatchSize)
+		return batch, apperror.New(model.ErrorCodeBodyTooLarge, "%s is over the limit of %d records", field, MaxBatchSize)
 	}
 	var rejectedRecords []model.RejectedRecord
 	for _, raw := range rawRecords {
-		record, err := contract.Decode[T](raw)
+		record, err := decodeRecord[T](raw)
 		if err != nil {
 			rejectedRecords = append(rejectedRecords, model.RejectedRecord{ID: readRecordID(raw), Reason: err.Error()})
 		}
@@ -53,6 +59,28 @@ func DecodeBatch[T any](body []byte, field string) (Batch[T], error) {
 		return Batch[T]{}, refusal
 	}
 	return batch, nil
+}
+
+// splitRecords returns the first MaxBatchSize+1 elements of a JSON array. It decodes into a Go array,
+// which discards the rest, because a slice of every element can be 60 times the size of the body.
+func splitRecords(data []byte) (records []json.RawMessage, isArray bool) {
+	var elements *[MaxBatchSize + 1]json.RawMessage
+	if json.Unmarshal(data, &elements) != nil || elements == nil {
+		return nil, false
+	}
+	return slices.DeleteFunc(elements[:], func(element json.RawMessage) bool { return element == nil }), true
+}
+
+// decodeRecord counts tokens first, because validation builds a tree that can be 30 times the size of the record.
+func decodeRecord[T any](data []byte) (record T, err error) {
+	decoder := json.NewDecoder(bytes.NewReader(data))
+	decoder.UseNumber()
+	for range maxRecordTokenCount {
+		if _, err := decoder.Token(); err != nil {
+			return contract.Decode[T](data)
+		}
+	}
+	return record, fmt.Errorf("the record is over the limit of %d JSON tokens", maxRecordTokenCount)
 }
 
 // readRecordID returns the id of a JSON record, or "" if it has no string id.
@@ -84,11 +112,16 @@ func decodeValidAttempts(body []byte) (batch Batch[model.Attempt], ok bool) {
 		} `json:"attempts"`
 		ResetGeneration int32 `json:"resetGeneration"`
 	}
+	// The comma count bounds the length of request.Attempts before it is allocated.
+	properties := contract.LoadDocument().Components.Schemas["Attempt"].Value.Properties
+	if bytes.Count(body, []byte(",")) > MaxBatchSize*len(properties) {
+		return batch, false
+	}
 	if !utf8.Valid(body) || json.Unmarshal(body, &request) != nil ||
 		request.Attempts == nil || len(request.Attempts) > MaxBatchSize || request.ResetGeneration < 0 {
 		return batch, false
 	}
-	maxItemIDLength := *contract.LoadDocument().Components.Schemas["Attempt"].Value.Properties["itemId"].Value.MaxLength
+	maxItemIDLength := *properties["itemId"].Value.MaxLength
 	batch = Batch[model.Attempt]{Records: make([]model.Attempt, len(request.Attempts)), ResetGeneration: request.ResetGeneration}
 	for index, fields := range request.Attempts {
 		id, err := contract.ParseUUID(fields.ID)

@@ -2,7 +2,10 @@ package progress_test
 
 import (
 	"encoding/json"
+	"errors"
+	"fmt"
 	"maps"
+	"runtime"
 	"slices"
 	"strings"
 	"testing"
@@ -11,6 +14,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"pincite/server/dev/apitest"
+	"pincite/server/internal/apperror"
 	"pincite/server/internal/contract"
 	"pincite/server/internal/model"
 	"pincite/server/internal/progress"
@@ -48,6 +52,37 @@ func TestAttemptSchemaHasOnlyStoredProperties(t *testing.T) {
 	properties := contract.LoadDocument().Components.Schemas["Attempt"].Value.Properties
 
 	assert.Equal(t, []string{"answeredAt", "correct", "id", "itemId", "localDate", "mode"}, slices.Sorted(maps.Keys(properties)))
+}
+
+func TestOverlongBatchAllocatesInProportionToItsBody(t *testing.T) {
+	body := []byte(`{"attempts":[` + strings.Repeat("0,", 250_000) + `0]}`)
+	contract.LoadDocument()
+	var before, after runtime.MemStats
+	runtime.ReadMemStats(&before)
+
+	_, err := progress.DecodeAttempts(body)
+
+	runtime.ReadMemStats(&after)
+	require.ErrorContains(t, err, "limit of 500")
+	assert.Less(t, after.TotalAlloc-before.TotalAlloc, 2*uint64(len(body)))
+}
+
+func TestTokenLimitAdmitsTheLargestExamSession(t *testing.T) {
+	repeatValue := func(value string, count int) string { return strings.Repeat(value+",", count-1) + value }
+	question := `{"itemId":"a","areaId":"a","kind":"mcq","prompt":"","options":[` + repeatValue(`""`, 8) + `],"answer":"",
+		"explanation":"","authority":"","exhibit":{"id":"","altText":""},"isNew":true,"sectionIndex":0}`
+	decodeSession := func(questionCount int) error {
+		_, err := progress.DecodeBatch[model.ExamSession](fmt.Appendf(nil, `{"examSessions":[{
+			"id":"00000000-0000-4000-8000-000000000001","areaIds":[],"itemIds":[%[1]s],"flagged":[%[1]s],"questions":[%s],"answers":{%s},
+			"startedAt":"2027-01-01T00:00:00Z","endedAt":"2027-01-01T00:00:00Z","state":"expired","scorePct":0}]}`,
+			repeatValue(`"a"`, 500), repeatValue(question, questionCount), repeatValue(`"a":""`, 500)), "examSessions")
+		return err
+	}
+
+	require.NoError(t, decodeSession(500))
+	refusal, ok := errors.AsType[*apperror.Error](decodeSession(2000))
+	require.True(t, ok)
+	assert.Contains(t, refusal.RejectedRecords[0].Reason, "JSON tokens")
 }
 
 func BenchmarkDecodeAttempts(b *testing.B) {

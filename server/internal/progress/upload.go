@@ -42,7 +42,8 @@ const (
 		SELECT stored_count, (SELECT pg_notify('` + events.Channel + `', $4) WHERE stored_count > 0)
 		FROM reserved, (SELECT count(*) AS stored_count FROM inserted) AS counted`
 
-	uploadAttemptsSQL = uploadPrefixSQL + `
+	// UploadAttemptsSQL takes one array per column. The benchmark gives it to pgbench.
+	UploadAttemptsSQL = uploadPrefixSQL + `
 			INSERT INTO attempts (user_id, sequence, id, item_id, mode, correct, answered_at, local_date)
 			SELECT $1, base_sequence + position, id, item_id, mode, correct, answered_at, local_date
 			FROM reserved, unnest($5::uuid[], $6::text[], $7::text[], $8::boolean[], $9::timestamptz[], $10::date[])
@@ -67,7 +68,7 @@ func UploadAttempts(ctx context.Context, pool *pgxpool.Pool, userID uuid.UUID, b
 			localDates[index] = pgtype.Date{Time: attempt.LocalDate.Time, Valid: true}
 		}
 	}
-	return upload(ctx, pool, uploadAttemptsSQL, userID, batch, ids, itemIDs, modes, outcomes, answerTimes, localDates)
+	return upload(ctx, pool, UploadAttemptsSQL, userID, batch, ids, itemIDs, modes, outcomes, answerTimes, localDates)
 }
 
 // UploadDocuments stores the records of one kind whose ids the user does not have yet.

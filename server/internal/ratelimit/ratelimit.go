@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pincite/server/internal/apperror"
+	"pincite/server/internal/database"
 	"pincite/server/internal/keyedhash"
 	"pincite/server/internal/model"
 )
@@ -71,6 +72,5 @@ func (l *Limiter) Refund(ctx context.Context, quotas ...Quota) error {
 
 // PurgeExpired deletes the counters of windows that have ended.
 func (l *Limiter) PurgeExpired(ctx context.Context) error {
-	_, err := l.Pool.Exec(ctx, `DELETE FROM rate_limits WHERE expires_at <= $1`, l.Now())
-	return err
+	return database.DeleteExpiredRows(ctx, l.Pool, "rate_limits", l.Now())
 }

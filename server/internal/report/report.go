@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"pincite/server/internal/apperror"
+	"pincite/server/internal/auth"
 	"pincite/server/internal/database"
 	"pincite/server/internal/mail"
 	"pincite/server/internal/model"
@@ -41,9 +42,13 @@ func (s *Service) Create(ctx context.Context, report model.Report, client string
 		return err
 	}
 	// replyEmail is only shown to editors and never mailed to, so a mistyped one does not cost the report.
+	var replyEmail string
+	if report.ReplyEmail != nil {
+		replyEmail = auth.FoldEmail(*report.ReplyEmail)
+	}
 	_, err := s.Pool.Exec(ctx, `
-		INSERT INTO reports (id, item_id, reason, message, reply_email) VALUES ($1, $2, $3, $4, nullif(lower(trim($5)), ''))
-		ON CONFLICT DO NOTHING`, report.ID, report.ItemID, report.Reason, report.Message, report.ReplyEmail)
+		INSERT INTO reports (id, item_id, reason, message, reply_email) VALUES ($1, $2, $3, $4, nullif($5, ''))
+		ON CONFLICT DO NOTHING`, report.ID, report.ItemID, report.Reason, report.Message, replyEmail)
 	return err
 }
 
