@@ -5,7 +5,7 @@ import { getLimitMs, getUrgency, type Urgency } from '../../domain/exams/clock';
 import { getCurrentSection } from '../../domain/exams/runningExam';
 import { useRunningExam } from '../../hooks/useExams';
 import { formatClock } from '../../i18n/format';
-import type { Tone } from '../../theme';
+import { PaletteContext, type Tone } from '../../theme';
 import { Badge } from '../atoms/Badge';
 
 const TONES: Record<Urgency, Tone> = { normal: 'info', low: 'warning', critical: 'error' };
@@ -33,13 +33,16 @@ export function ExamTimer() {
     return <Badge size="large" label={t(`exams.simulator.${isOnBreak ? 'onBreak' : 'untimed'}`)} />;
   }
   const { time, urgency } = countdown;
+  // The light palette's amber and red stand out against the navy that the timer sits on.
   return (
-    <Badge
-      size="large"
-      icon={Timer}
-      tone={TONES[urgency]}
-      label={time}
-      accessibilityLabel={t('exams.simulator.timeLeft', { time })}
-    />
+    <PaletteContext value={urgency === 'normal' ? 'navy' : 'light'}>
+      <Badge
+        size="large"
+        icon={Timer}
+        tone={TONES[urgency]}
+        label={time}
+        accessibilityLabel={t('exams.simulator.timeLeft', { time })}
+      />
+    </PaletteContext>
   );
 }

@@ -20,10 +20,10 @@ test('only answered questions are graded into attempts', () => {
   ]);
 });
 
-test('areas are listed strongest first, with weak ones marked', () => {
+test('areas are listed weakest first, with weak ones marked', () => {
   expect(listAreaResults(SESSION)).toMatchObject([
-    { areaId: 'ethics', isWeak: false, tally: { correctCount: 1 } },
     { areaId: 'torts', isWeak: true, tally: { wrongCount: 1, unansweredCount: 1 } },
+    { areaId: 'ethics', isWeak: false, tally: { correctCount: 1 } },
   ]);
 });
 

@@ -45,7 +45,7 @@ export function listGradedAnswers({ questions = [], answers }: ExamSession) {
   });
 }
 
-/** Strongest area first. */
+/** Weakest area first. */
 export function listAreaResults({ questions = [], answers }: ExamSession) {
   const toCounts = (tally: Tally) => ({ ...tally, attemptCount: tally.questionCount });
   const getAccuracy = (tally: Tally) => tally.correctCount / tally.questionCount;
@@ -55,7 +55,7 @@ export function listAreaResults({ questions = [], answers }: ExamSession) {
       const tally = tallyQuestions(areaQuestions, answers);
       return { areaId, tally, isWeak: isWeakArea(toCounts(tally), overall) };
     })
-    .sort((left, right) => getAccuracy(right.tally) - getAccuracy(left.tally));
+    .sort((left, right) => getAccuracy(left.tally) - getAccuracy(right.tally));
 }
 
 export function listSectionResults({ sections = [], questions = [], answers }: ExamSession) {

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/atoms/Badge';
 import { ListCard } from '../../components/atoms/Card';
-import { ListRow } from '../../components/molecules/ListRow';
+import { Row, Stack } from '../../components/atoms/Layout';
+import { Text } from '../../components/atoms/Text';
 import type { FormatSection } from '../../domain/exams/mockExam';
 import { useDurationText } from '../../hooks/useExams';
 import { joinDetails } from '../../i18n/format';
+import { spacing } from '../../theme';
 
 const COUNT_NAMES = ['tfCount', 'mcqCount', 'matchingCount'] as const;
 
@@ -15,18 +18,25 @@ export function SectionList({ sections }: { sections: FormatSection[] }) {
   return (
     <ListCard>
       {sections.map((section, index) => (
-        <ListRow
-          key={index}
-          title={section.name}
-          subtitle={joinDetails(
-            ...COUNT_NAMES.map(
-              (name) => section[name] > 0 && t(`exams.mock.${name}`, { count: section[name] }),
-            ),
-            section.essayCount > 0 && t('exams.essays', { count: section.essayCount }),
-          )}
-          trailing={<Badge label={getDurationText(section.timeLimitMin)} />}
-        />
+        <Stack key={index} gap="xs" style={styles.row}>
+          <Row>
+            <Stack isFlexible>
+              <Text variant="label">{section.name}</Text>
+            </Stack>
+            <Badge label={getDurationText(section.timeLimitMin)} />
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {joinDetails(
+              ...COUNT_NAMES.map(
+                (name) => section[name] > 0 && t(`exams.mock.${name}`, { count: section[name] }),
+              ),
+              section.essayCount > 0 && t('exams.essays', { count: section.essayCount }),
+            )}
+          </Text>
+        </Stack>
       ))}
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

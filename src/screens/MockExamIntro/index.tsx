@@ -18,6 +18,7 @@ import { isFormatSupported, measureFormat } from '../../domain/exams/mockExam';
 import { useDurationText } from '../../hooks/useExams';
 import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
+import { AreaMix } from './AreaMix';
 import { MockExamFooter } from './MockExamFooter';
 import { SectionList } from './SectionList';
 
@@ -70,7 +71,8 @@ export function MockExamIntroScreen({ route }: ScreenProps<'MockExamIntro'>) {
       </HeroCard>
       {isSectioned && <SectionList sections={format.sections} />}
       <SectionHeading title={t('exams.mock.rulesTitle')} />
-      <Card>
+      {/* Lets a keyboard scroll the page, which has no other control. */}
+      <Card tabIndex={0}>
         {rules.map(({ name, icon }) => (
           <Row key={name} gap="md">
             <IconTile icon={icon} size={32} />
@@ -80,6 +82,7 @@ export function MockExamIntroScreen({ route }: ScreenProps<'MockExamIntro'>) {
           </Row>
         ))}
       </Card>
+      {!isSectioned && format.sections[0] && <AreaMix section={format.sections[0]} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createContent } from '../../../dev/testing/contentFixtures';
 import { createMockEssayPrompt, createMockFormat } from '../../../dev/testing/examFixtures';
@@ -34,12 +35,35 @@ test('a sectioned exam is one build, and its essay stays out of the score', asyn
   await pressButton('Finish');
   await pressButton('End section');
   await pressButton('Start section 2 of 2');
-  await pressControl('radio', 'Your answer');
-  fireEvent.changeText(screen.getByLabelText('Your essay'), 'My essay');
+  await pressControl('radio', 'Your response');
+  fireEvent.changeText(screen.getByLabelText('Your response'), 'My essay');
   await submitExam();
   expect(screen.getByLabelText('Score: 100%')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Score your essay/ })).toBeOnTheScreen();
   expect(usage.getState().examBuildsUsed).toBe(1);
+});
+
+test('a double tap on a definition matches one term', async () => {
+  await openMockExam([{ matchingCount: 2 }]);
+  await pressButton('Start mock exam');
+  const [firstTerm] = screen.getAllByRole('radio', { name: /^fees term/ });
+  fireEvent.press(screen.getAllByTestId('definition')[0]);
+  fireEvent.press(screen.getAllByTestId('definition')[0]);
+  expect(firstTerm).not.toBeChecked();
+  expect(screen.getByText('1/2')).toBeOnTheScreen();
+});
+
+test('the open keyboard replaces the footer with a Done button', async () => {
+  await openMockExam([{ mcqCount: 1, essayCount: 1 }]);
+  await pressButton('Start mock exam');
+  await pressButton('Next');
+  await pressControl('radio', 'Your response');
+  const endCoordinates = { screenX: 0, screenY: 300, width: 320, height: 268 };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+  expect(screen.queryByRole('button', { name: 'Submit' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeOnTheScreen();
 });
 
 test.each([

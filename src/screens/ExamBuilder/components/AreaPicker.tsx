@@ -9,6 +9,7 @@ import { Row, Stack } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
 import { Notice } from '../../../components/molecules/Notice';
 import { useCatalog } from '../../../hooks/useStores';
+import { spacing } from '../../../theme';
 
 interface AreaPickerProps {
   /** Null for every area. */
@@ -39,7 +40,7 @@ export function AreaPicker({ areaIds, onChange }: AreaPickerProps) {
       <Text role="heading" variant="heading">
         {t('exams.builder.areas')}
       </Text>
-      <Row isWrapping style={styles.chips}>
+      <Row gap="none" isWrapping style={styles.chips}>
         <AreaChip
           label={t('common.allAreas')}
           isSelected={areaIds === null}
@@ -67,4 +68,4 @@ export function AreaPicker({ areaIds, onChange }: AreaPickerProps) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 2 } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm, rowGap: 2 } });

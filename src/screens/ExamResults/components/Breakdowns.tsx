@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../../components/atoms/Badge';
 import { Card } from '../../../components/atoms/Card';
 import { Row, Stack } from '../../../components/atoms/Layout';
+import { LinkButton } from '../../../components/atoms/LinkButton';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { Text } from '../../../components/atoms/Text';
 import {
@@ -17,6 +19,10 @@ import type { ExamSession } from '../../../domain/types';
 import { useDurationText } from '../../../hooks/useExams';
 import { useCatalog } from '../../../hooks/useStores';
 import { formatClock, joinDetails } from '../../../i18n/format';
+import { spacing } from '../../../theme';
+
+/** More areas than this would push the review far down the screen. */
+const COLLAPSED_AREA_COUNT = 4;
 
 interface TallyRowProps {
   name: string;
@@ -32,7 +38,7 @@ function TallyRow({ name, tally, warning, details }: TallyRowProps) {
   return (
     <Stack gap="xs" accessible role="group">
       <Row isSpread>
-        <Row isWrapping isFlexible style={styles.name}>
+        <Row gap="none" isWrapping isFlexible style={styles.name}>
           <Text>{name}</Text>
           {warning !== undefined && <Badge tone="warning" label={warning} />}
         </Row>
@@ -89,13 +95,15 @@ export function AreaBreakdown({ session }: { session: ExamSession }) {
   const { t } = useTranslation();
   const { areasById } = useCatalog();
   const areas = listAreaResults(session);
+  const [isExpanded, setIsExpanded] = useState(areas.length <= COLLAPSED_AREA_COUNT + 1);
   if (areas.length === 0) return null;
+  const shownAreas = isExpanded ? areas : areas.slice(0, COLLAPSED_AREA_COUNT);
   return (
     <Card>
       <Text role="heading" variant="heading">
         {t('exams.results.byArea')}
       </Text>
-      {areas.map(({ areaId, tally, isWeak }) => (
+      {shownAreas.map(({ areaId, tally, isWeak }) => (
         <TallyRow
           key={areaId}
           name={areasById.get(areaId)?.shortName ?? t('exams.results.removedArea')}
@@ -103,8 +111,14 @@ export function AreaBreakdown({ session }: { session: ExamSession }) {
           warning={isWeak ? t('exams.results.weak') : undefined}
         />
       ))}
+      {!isExpanded && (
+        <LinkButton
+          label={t('exams.results.showAllAreas', { count: areas.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ name: { rowGap: 0 } });
+const styles = StyleSheet.create({ name: { columnGap: spacing.sm } });

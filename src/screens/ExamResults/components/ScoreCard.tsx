@@ -17,6 +17,7 @@ import type { ExamSession } from '../../../domain/types';
 import { useExamTitle } from '../../../hooks/useExams';
 import { useSummary } from '../../../hooks/useStores';
 import { formatClock, formatShortDate, joinDetails } from '../../../i18n/format';
+import { PaletteContext } from '../../../theme';
 
 export function ScoreCard({ session }: { session: ExamSession }) {
   const { t } = useTranslation();
@@ -56,10 +57,12 @@ export function ScoreCard({ session }: { session: ExamSession }) {
           <Text variant="score" accessibilityLabel={t('exams.results.score', { value })}>
             {t('common.percent', { value })}
           </Text>
-          <Badge
-            tone={isOnTarget ? 'brand' : 'warning'}
-            label={t(`exams.results.${isOnTarget ? 'metTarget' : 'belowTarget'}`, { target })}
-          />
+          <PaletteContext value="light">
+            <Badge
+              tone={isOnTarget ? 'brand' : 'warning'}
+              label={t(`exams.results.${isOnTarget ? 'metTarget' : 'belowTarget'}`, { target })}
+            />
+          </PaletteContext>
         </Row>
         <FigureRow
           figures={[

@@ -1,67 +1,60 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
+import { Row, Stack } from '../../../components/atoms/Layout';
+import { LinkButton } from '../../../components/atoms/LinkButton';
 import { Text } from '../../../components/atoms/Text';
 import { SegmentedControl } from '../../../components/molecules/SegmentedControl';
-import { TextField } from '../../../components/molecules/TextField';
 import { EssayAssignment } from '../../../components/organisms/EssayAssignment';
-import { MAX_ESSAY_LENGTH } from '../../../domain/essays/drafts';
+import { EssayInput } from '../../../components/organisms/EssayInput';
 import { getEssayText } from '../../../domain/exams/runningExam';
 import type { EssayPrompt } from '../../../domain/types';
 import { useRunningExam } from '../../../hooks/useExams';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { contentColumn, spacing } from '../../../theme';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { PageScrollView } from './PageScrollView';
 
-const TAB_NAMES = ['assignment', 'answer'] as const;
+const TAB_NAMES = ['assignment', 'response'] as const;
 
 function EssayField() {
-  const { t } = useTranslation();
   const { examRunner } = useRuntime();
-  return (
-    <TextField
-      multiline
-      label={t('exams.essayPage.label')}
-      hint={t('exams.essayPage.hint')}
-      maxLength={MAX_ESSAY_LENGTH}
-      value={useRunningExam(getEssayText)}
-      onChangeText={(text) => examRunner.setEssayText(text)}
-      style={styles.field}
-    />
-  );
+  const text = useRunningExam(getEssayText) ?? '';
+  return <EssayInput text={text} onChangeText={(nextText) => examRunner.setEssayText(nextText)} />;
 }
 
 export function EssayPage({ prompt }: { prompt: EssayPrompt }) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('assignment');
   return (
     <>
-      <View style={styles.tabs}>
-        <SegmentedControl
-          choices={TAB_NAMES.map((name) => ({ value: name, label: t(`exams.essayPage.${name}`) }))}
-          value={tabName}
-          onChange={setTabName}
-        />
-      </View>
+      <Row gap="md" style={styles.tabs}>
+        <Stack isFlexible>
+          <SegmentedControl
+            choices={TAB_NAMES.map((name) => ({ value: name, label: t(`essays.editor.${name}`) }))}
+            value={tabName}
+            onChange={setTabName}
+          />
+        </Stack>
+        {isKeyboardVisible && (
+          <LinkButton label={t('common.done')} onPress={() => Keyboard.dismiss()} />
+        )}
+      </Row>
       {/* Hidden rather than unmounted, so that it keeps its scroll position. */}
-      <PageScrollView tabIndex={0} style={tabName !== 'assignment' && styles.hidden}>
+      <PageScrollView style={tabName !== 'assignment' && styles.hidden}>
         <Text role="heading" variant="question">
           {prompt.title}
         </Text>
         <EssayAssignment prompt={prompt} />
       </PageScrollView>
-      {tabName === 'answer' && (
-        <PageScrollView>
-          <EssayField />
-        </PageScrollView>
-      )}
+      {tabName === 'response' && <EssayField />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { ...contentColumn, paddingTop: spacing.md },
+  tabs: { ...contentColumn, paddingTop: spacing.md, paddingBottom: spacing.xs },
   hidden: { display: 'none' },
-  field: { minHeight: 320 },
 });

@@ -7,7 +7,8 @@ import { AccessibilityInfo, View } from 'react-native';
 
 import { Badge } from '../../../components/atoms/Badge';
 import { Chip } from '../../../components/atoms/Chip';
-import { Row, Stack } from '../../../components/atoms/Layout';
+import { Row } from '../../../components/atoms/Layout';
+import { TapGuard } from '../../../components/atoms/TapGuard';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { type AnswerSheet, matchDefinition } from '../../../domain/exams/answerSheet';
@@ -81,7 +82,13 @@ export function MatchingPage({ terms, sheet }: MatchingPageProps) {
       <Text role="heading" variant="question">
         {t('exams.matching.instruction')}
       </Text>
-      <Row role="radiogroup" aria-label={t('exams.matching.terms')} isWrapping style={styles.terms}>
+      <Row
+        role="radiogroup"
+        aria-label={t('exams.matching.terms')}
+        gap="none"
+        isWrapping
+        style={styles.terms}
+      >
         {terms.map((term) => (
           <Chip
             key={term.index}
@@ -97,15 +104,17 @@ export function MatchingPage({ terms, sheet }: MatchingPageProps) {
           {t('exams.matching.activeTerm', { term: activeTerm.question.prompt })}
         </Text>
       </View>
-      <Stack role="radiogroup" gap="sm">
+      {/* A double tap must not pass the definition on to the next term. */}
+      <TapGuard key={activeTerm.index} role="radiogroup" style={styles.definitions}>
         {activeTerm.question.options.map(renderDefinition)}
-      </Stack>
+      </TapGuard>
     </PageScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  terms: { rowGap: 0 },
+  terms: { columnGap: spacing.sm },
+  definitions: { gap: spacing.sm },
   activeTerm: {
     padding: spacing.md,
     borderRadius: radii.tile,

@@ -14,7 +14,6 @@ import {
 } from '../../../domain/exams/paper';
 import { useRunningExam } from '../../../hooks/useExams';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { joinDetails } from '../../../i18n/format';
 import { ChoicePage } from './ChoicePage';
 import { EssayPage } from './EssayPage';
 import { LeaveGuard } from './LeaveGuard';
@@ -53,7 +52,7 @@ export function OpenSection({ paper, sectionIndex }: { paper: ExamPaper; section
   const submitLabel = t(`exams.simulator.${isLastSection ? 'submit' : 'finish'}`);
   const position = t('exams.sectionPosition', {
     number: sectionIndex + 1,
-    total: paper.sections.length,
+    name: section?.name,
   });
   const closeGrid = () => setIsGridOpen(false);
   const openSubmit = () => setIsSubmitOpen(true);
@@ -100,7 +99,7 @@ export function OpenSection({ paper, sectionIndex }: { paper: ExamPaper; section
     <>
       <SimulatorFrame
         title={getTitle()}
-        subtitle={paper.sections.length > 1 ? joinDetails(section?.name, position) : undefined}
+        subtitle={paper.sections.length > 1 ? position : undefined}
         contentKey={isGridOpen ? 'grid' : sheet.pageIndex}
         footer={footer}
       >

@@ -43,7 +43,7 @@ function Cell({ text, name, isAnswered, isFlagged, isCurrent, onPress }: CellPro
       onPress={onPress}
       style={[styles.cell, isAnswered && styles.answered, isCurrent && styles.current]}
     >
-      <Text variant="label" color={isAnswered ? 'onPrimary' : 'text'} isTabular>
+      <Text variant="label" color={isAnswered ? 'surface' : 'text'} isTabular>
         {text}
       </Text>
       {isFlagged && (
@@ -114,8 +114,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  answered: { borderColor: colors.primary, backgroundColor: colors.primary },
-  current: { outlineWidth: 2, outlineOffset: 1, outlineStyle: 'solid', outlineColor: colors.info },
+  answered: { borderColor: colors.info, backgroundColor: colors.info },
+  current: { outlineWidth: 2, outlineOffset: 1, outlineStyle: 'solid', outlineColor: colors.text },
   flag: {
     position: 'absolute',
     top: -5,

@@ -11,6 +11,7 @@ import {
   spacing,
   usePaletteName,
 } from '../../../theme';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { SimulatorHeader } from './SimulatorHeader';
 
 interface SimulatorFrameProps {
@@ -18,6 +19,7 @@ interface SimulatorFrameProps {
   subtitle?: string;
   /** A change remounts the body, which briefly ignores touches, in the footer too. */
   contentKey: string | number;
+  /** Hidden while the keyboard is open, which leaves a small phone room to write. */
   footer: ReactNode;
   /** Scrolls itself. */
   children: ReactNode;
@@ -33,6 +35,7 @@ export function SimulatorFrame({
 }: SimulatorFrameProps) {
   const styles = useStyles();
   const paletteName = usePaletteName();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
   return (
     <PaletteContext value="navy">
@@ -40,7 +43,7 @@ export function SimulatorFrame({
         <PaletteContext value={paletteName}>
           <TapGuard key={contentKey} style={styles.body}>
             {children}
-            <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+            {!isKeyboardVisible && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
           </TapGuard>
         </PaletteContext>
       </Screen>

@@ -47,7 +47,7 @@ export function PastExamRow({ exam }: { exam: ExamSummary }) {
     >
       <ScoreTile scorePct={exam.scorePct} />
       <Stack gap="none" isFlexible>
-        <Row isWrapping style={styles.title}>
+        <Row gap="none" isWrapping style={styles.title}>
           <Text variant="label">{getExamTitle(exam)}</Text>
           {exam.state === 'expired' && <Badge tone="warning" label={t('exams.expired')} />}
         </Row>
@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  title: { rowGap: 0 },
+  title: { columnGap: spacing.sm },
   score: {
     minWidth: 52,
     minHeight: 44,

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { countWords, MAX_ESSAY_LENGTH } from '../../domain/essays/drafts';
+import { useRuntime } from '../../hooks/useRuntime';
+import {
+  createStylesHook,
+  radii,
+  spacing,
+  typography,
+  useColors,
+  usePaletteName,
+} from '../../theme';
+import { Row } from '../atoms/Layout';
+import { Text } from '../atoms/Text';
+import { useContentStyle } from '../templates/Screen';
+
+interface EssayInputProps {
+  text: string;
+  /** Must save `text`. */
+  onChangeText: (text: string) => void;
+}
+
+/** Fills the space above the keyboard, with a word count and the state of the save. */
+export function EssayInput({ text, onChangeText }: EssayInputProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const paletteName = usePaletteName();
+  const contentStyle = useContentStyle();
+  const { database } = useRuntime();
+  const hasWriteError = useStore(database.health, (health) => health.hasWriteError);
+  const isAtLimit = text.length >= MAX_ESSAY_LENGTH;
+  return (
+    <View style={[contentStyle, styles.container]}>
+      <TextInput
+        multiline
+        aria-label={t('essays.editor.response')}
+        placeholder={t('essays.editor.placeholder')}
+        placeholderTextColor={colors.textMuted}
+        keyboardAppearance={paletteName === 'light' ? 'light' : 'dark'}
+        maxFontSizeMultiplier={2}
+        maxLength={MAX_ESSAY_LENGTH}
+        value={text}
+        onChangeText={onChangeText}
+        style={styles.input}
+      />
+      <Row isSpread isWrapping gap="xs">
+        <Text variant="caption" weight="semibold" color={isAtLimit ? 'error' : 'text'}>
+          {isAtLimit
+            ? t('essays.editor.lengthLimit', { count: MAX_ESSAY_LENGTH })
+            : t('essays.words', { count: countWords(text) })}
+        </Text>
+        <Text variant="caption" color={hasWriteError ? 'error' : 'textMuted'}>
+          {t(hasWriteError ? 'essays.editor.notSaved' : 'essays.editor.saved')}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { flex: 1, gap: spacing.sm },
+  input: {
+    ...typography.option,
+    lineHeight: 24,
+    flex: 1,
+    padding: spacing.lg,
+    paddingTop: spacing.lg,
+    textAlignVertical: 'top',
+    color: colors.text,
+    backgroundColor: colors.surface,
+    borderColor: colors.controlOff,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));
