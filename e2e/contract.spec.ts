@@ -93,6 +93,10 @@ for (const serverName of ['Go server', 'stand-in'] as const) {
       expect(items.length).toBeGreaterThan(0);
     });
 
+    test("NetInfo's reachability probe needs no token", async ({ apiUrl }) => {
+      expect((await createHttpClient(apiUrl).head('/healthz')).status).toBe(200);
+    });
+
     test('a code works once, for any spelling of the address', async ({ apiUrl }) => {
       const [http, email] = [createHttpClient(apiUrl), createEmail()];
       await requestCode(http, `${email.toUpperCase()} `);

@@ -14,7 +14,7 @@ import {
 import type { StandInAccount } from './StandInAccount';
 import { StandInAuth } from './StandInAuth';
 
-type Route = `${'GET' | 'POST' | 'PUT' | 'DELETE'} ${keyof paths | '/dev/mail'}`;
+type Route = `${'GET' | 'HEAD' | 'POST' | 'PUT' | 'DELETE'} ${keyof paths | '/dev/mail'}`;
 
 const emailSchema = v.object({ email: v.string() });
 const verifySchema = v.object({ email: v.string(), code: v.string() });
@@ -55,6 +55,7 @@ export class StandInApi {
   private handlePublicRoute(route: Route, { url, body }: StandInRequest): StandInResponse | null {
     switch (route) {
       case 'GET /healthz':
+      case 'HEAD /healthz':
       case 'GET /readyz':
         return sendOk();
       case 'GET /content':

@@ -8,7 +8,7 @@ import { getButton, openTab } from './learner';
 
 /** Tests share a server, so each needs an address of its own. */
 export function createEmail(): string {
-  return `ann-${randomUUID().slice(0, 8)}@example.com`;
+  return `ann.${randomUUID().slice(0, 6)}@example.com`;
 }
 
 export async function fetchCode(apiUrl: string, email: string): Promise<string> {

@@ -1,6 +1,6 @@
 import type { Profile } from '../domain/types';
 import { removeDocument } from '../services/storage/documentStorage';
-import { adoptGuestPartitions, listOwnedPartitions } from '../services/sync/partitions';
+import { listOwnedPartitions } from '../services/sync/partitions';
 import {
   type AccountStateStore,
   getAccountState,
@@ -26,7 +26,7 @@ export function startSession(stores: AccountStores, account: Account): void {
     ...getAccountState(accountStates, userId).profileEdits,
     ...getProfileEdits(settings),
   };
-  adoptGuestPartitions(log, userId);
+  for (const { id } of listOwnedPartitions(log, null)) log.updatePartition(id, { ownerId: userId });
   updateAccountState(accountStates, userId, { profileEdits: {} });
   session.setState({ account, visibleUserId: userId, expiredEmail: null });
   settings.setState(({ profile }) => ({
@@ -48,7 +48,6 @@ export function endSession(stores: AccountStores, account: Account, isExpired: b
 export function removeAccount(stores: AccountStores, { userId }: Account): void {
   const { accountDeletion, accountStates, database, log, session, settings, summary } = stores;
   const { exams, essays } = summary.getState();
-  adoptGuestPartitions(log, userId);
   for (const { id } of [...exams, ...essays]) removeDocument(database, id);
   for (const { id } of listOwnedPartitions(log, userId)) log.removePartition(id);
   removeAccountState(accountStates, userId);

@@ -21,14 +21,14 @@ export const signIn = {
   emailHint: 'New here? This creates your free account.',
   sendCode: 'Send code',
   benefits: {
-    merge: 'What you studied as a guest comes with you',
+    merge: 'Your guest progress comes with you',
     devices: 'Pick up on any phone or tablet',
     privacy: 'No newsletters, no ads',
   },
   codeTitle: 'Check your email',
-  codeIntro: 'Enter the 6-digit code we sent to ',
+  codeIntro: 'Enter the 6-digit code we sent to\n',
   code: 'Sign-in code',
-  codeHint: "It works for 10 minutes. Can't find it? Check your spam folder.",
+  codeHint: 'It works for 10 minutes. Not there? Check spam.',
   verify: 'Sign in',
   resend: 'Send a new code',
   resendIn: 'Send a new code in {{time}}',
@@ -39,7 +39,7 @@ export const signIn = {
 
 export const settings = {
   signIn: 'Sign in',
-  signInHint: 'Back up your progress and study on any device',
+  signInHint: 'Back up and sync your progress',
   signInAgain: 'Sign in again',
   signInAgainHint: 'You were signed out. Your progress is safe on this phone.',
   signOut: {
@@ -80,7 +80,7 @@ export const settings = {
     title: 'Reset your progress?',
     removedForGuest: 'Your answers, mastery, streak and Hard list on this phone.',
     removedForAccount: 'Your answers, mastery, streak and Hard list, on all of your devices.',
-    kept: 'Exam history, essays, Premium and your count of exam builds used.',
+    kept: 'Exam history, essays, Premium and your exam build count.',
     hiddenAccount:
       "The account you signed out of isn't reset. Its progress, exams and essays are hidden until you sign in again.",
     confirm: 'Reset',
@@ -89,9 +89,8 @@ export const settings = {
   deletion: {
     action: 'Delete account',
     title: 'Delete your account?',
-    removed:
-      'Your email address, answers, exams, essays and exam date, from our server, this phone and your other signed-in devices.',
-    kept: "Premium and this phone's count of exam builds used.",
+    removed: 'Your email address and all progress, from our server and every signed-in device.',
+    kept: "Premium and this phone's exam build count.",
     confirm: 'Delete forever',
   },
   irreversible: "This can't be undone.",

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, pressControl } from '../../../dev/testing/renderApp';
@@ -31,6 +32,16 @@ test('the backup status counts waiting answers, and Retry uploads them', async (
   await pressButton('Retry');
   expect(screen.getByText('All progress is backed up')).toBeOnTheScreen();
   expect(listServerIds(api, ANN)).toHaveLength(4);
+});
+
+test('Retry sends the request while NetInfo says offline', async () => {
+  const { api, connection, runtime } = await openSettings(ANN);
+  act(() => onlineManager.setOnline(false));
+  connection.network = offlineNetwork;
+  await recordAnswers(runtime, 1);
+  connection.network = onlineNetwork;
+  await pressButton('Retry');
+  expect(listServerIds(api, ANN)).toHaveLength(1);
 });
 
 test('a 401 prompts for a sign-in with the address filled in', async () => {

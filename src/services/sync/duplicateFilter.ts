@@ -19,7 +19,7 @@ function mayContainRecord(summary: ProgressSummary, record: ProgressRecord): boo
  */
 export async function createDuplicateFilter({ log, summary, userId }: SyncContext) {
   await summary.refresh();
-  const unconfirmedIds = toIdSet(await readLocalRecords(log, userId, 'confirmedOffset'));
+  let unconfirmedIds: Set<string> | undefined;
   let storedIds: Set<string> | undefined;
 
   async function readStoredIds(): Promise<Set<string>> {
@@ -30,7 +30,9 @@ export async function createDuplicateFilter({ log, summary, userId }: SyncContex
   }
 
   return async function dropDuplicates(records: ProgressRecord[]): Promise<ProgressRecord[]> {
-    const candidates = records.filter(({ data }) => !unconfirmedIds.has(data.id));
+    if (records.length === 0) return records;
+    unconfirmedIds ??= toIdSet(await readLocalRecords(log, userId, 'confirmedOffset'));
+    const candidates = records.filter(({ data }) => !unconfirmedIds?.has(data.id));
     if (!storedIds && candidates.some((record) => mayContainRecord(summary.getState(), record))) {
       storedIds = await readStoredIds();
     }

@@ -11,10 +11,6 @@ export function listLocalPartitions(log: ProgressLog, userId: string): Partition
   return listOwnedPartitions(log, userId).filter(({ origin }) => origin !== 'server');
 }
 
-export function adoptGuestPartitions(log: ProgressLog, userId: string): void {
-  for (const { id } of listOwnedPartitions(log, null)) log.updatePartition(id, { ownerId: userId });
-}
-
 /** Like `log.readRange`, but rejects instead of leaving out a chunk that may be intact. */
 export async function readCompleteRange(
   log: ProgressLog,

@@ -92,6 +92,16 @@ test('a corrupt sync state doubles nothing', async () => {
   expect(phone.countVisibleAnswers()).toBe(3);
 });
 
+test('a device that lost its manifest downloads the history again', async () => {
+  phone.recordAnswers(3);
+  await phone.sync();
+  await phone.sync();
+  phone.storage.values.set('progress/manifest', '{').set('progress/manifest-copy', '{');
+  await phone.relaunch();
+  await phone.sync();
+  expect(phone.countVisibleAnswers()).toBe(3);
+});
+
 describe('a reset on another device', () => {
   beforeEach(() => jest.useFakeTimers({ doNotFake: ['setTimeout', 'performance', 'nextTick'] }));
   afterEach(() => jest.useRealTimers());

@@ -3,7 +3,7 @@ import type { ProgressPage } from '../api/accountApi';
 import { writeEssayDocument, writeExamDocument } from '../storage/documentStorage';
 import { clearAnswers } from './clearAnswers';
 import { createDuplicateFilter } from './duplicateFilter';
-import { listLocalPartitions } from './partitions';
+import { listLocalPartitions, listOwnedPartitions } from './partitions';
 import type { SyncContext } from './syncContext';
 
 type ResetState = Pick<ProgressPage, 'resetGeneration' | 'resetAt'>;
@@ -68,15 +68,19 @@ export async function applyReset(context: SyncContext, reset: ResetState): Promi
 /** Appends the records after the cursor to the log. The caller refreshes the summary. */
 export async function pullProgress(context: SyncContext): Promise<void> {
   const dropDuplicates = await createDuplicateFilter(context);
+  const { resetGeneration } = context.getCheckpoint();
+  // Without a partition, as after the loss of the manifest, the cursor describes nothing here.
+  const hasRecords = listOwnedPartitions(context.log, context.userId).length > 0;
+  let cursor = hasRecords ? context.getCheckpoint().cursor : null;
   let page: ProgressPage;
   do {
-    const { cursor, resetGeneration } = context.getCheckpoint();
     page = await context.api.fetchProgress(cursor);
     if (page.resetGeneration !== resetGeneration) {
       await applyReset(context, page);
       return pullProgress(context);
     }
     storePage(context, page, await dropDuplicates(listRecords(page)));
+    cursor = page.nextCursor;
     // Waiting for the disk keeps the memory of a long pull to one page.
     if (page.hasMore) await context.database.flush();
   } while (page.hasMore);

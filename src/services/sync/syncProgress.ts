@@ -1,5 +1,4 @@
 import { getApiFailure } from '../api/apiError';
-import { adoptGuestPartitions } from './partitions';
 import { pullProgress } from './pullProgress';
 import { pushProgress } from './pushProgress';
 import type { SyncContext } from './syncContext';
@@ -14,8 +13,6 @@ async function pullThenPush(context: SyncContext): Promise<void> {
 }
 
 export async function syncProgress(context: SyncContext): Promise<void> {
-  // An exam that was started before the sign-in ends in a new guest partition.
-  adoptGuestPartitions(context.log, context.userId);
   try {
     await pullThenPush(context);
   } catch (error) {

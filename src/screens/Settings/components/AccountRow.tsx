@@ -64,7 +64,7 @@ export function AccountRow({ account }: { account: Account }) {
           />
         </Stack>
       )}
-      {!isActionInline && signOutLink}
+      {!isActionInline && <View style={styles.action}>{signOutLink}</View>}
       {isConfirming && (
         <Dialog
           title={t('settings.signOut.title')}
@@ -81,4 +81,7 @@ export function AccountRow({ account }: { account: Account }) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  notice: { paddingBottom: spacing.md },
+  action: { alignItems: 'flex-end', marginTop: -spacing.md },
+});
