@@ -37,6 +37,11 @@ linters:
         name: false
   exclusions:
     generated: strict
+    rules:
+      # The fault tests and benchmarks start programs with arguments of their own making.
+      - path: ^dev/(bench|faults|subprocess)/
+        linters: [gosec]
+        text: G204
 formatters:
   enable:
     - gofmt
