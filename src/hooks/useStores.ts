@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Catalog } from '../domain/catalog';
@@ -25,12 +25,12 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
  */
 export function useSummary(): ProgressSummary {
   const store = useRuntime().summary;
-  const isFocused = useIsFocused();
   const [summary, setSummary] = useState(store.getState);
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    setSummary(store.getState());
-    return store.subscribe(setSummary);
-  }, [store, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      setSummary(store.getState());
+      return store.subscribe(setSummary);
+    }, [store]),
+  );
   return summary;
 }

@@ -24,6 +24,30 @@ export function ListCard({ children }: { children: ReactNode }) {
   );
 }
 
+interface CardSegmentProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a `ListCard` that is drawn by a virtualized list. The list must have no `gap`. */
+export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
+  const styles = useCardStyles();
+  return (
+    <View
+      style={[
+        styles.surface,
+        styles.list,
+        isFirst ? styles.firstSegment : styles.openTop,
+        !isLast && styles.openBottom,
+      ]}
+    >
+      {!isFirst && <View style={styles.divider} />}
+      {children}
+    </View>
+  );
+}
+
 /** `surface` and `padded` also give a `Touchable` the look of a card. */
 export const useCardStyles = createStylesHook((colors) => ({
   surface: {
@@ -34,5 +58,8 @@ export const useCardStyles = createStylesHook((colors) => ({
   },
   padded: { padding: spacing.lg, gap: spacing.md },
   list: { paddingHorizontal: spacing.lg },
+  firstSegment: { marginTop: spacing.md },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divider: { height: 1, backgroundColor: colors.border },
 }));

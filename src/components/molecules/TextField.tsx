@@ -65,6 +65,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.controlOff,
     borderWidth: 1,
     borderRadius: radii.control,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: 140, textAlignVertical: 'top' },

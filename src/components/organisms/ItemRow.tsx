@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,7 @@ interface ItemRowProps {
 }
 
 /** A row of a `ListCard` that expands to the item's answer and explanation. */
-export function ItemRow({ item, status = 'new' }: ItemRowProps) {
+export const ItemRow = memo(function ItemRow({ item, status = 'new' }: ItemRowProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const isTerm = item.kind === 'term';
@@ -64,7 +64,7 @@ export function ItemRow({ item, status = 'new' }: ItemRowProps) {
       {isExpanded && <ItemAnswer item={item} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },

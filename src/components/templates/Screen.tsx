@@ -21,6 +21,12 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
 }
 
+/** Screens behind the focused one stay mounted, and must not set the style. */
+function FocusedStatusBar() {
+  const barStyle = usePaletteName() === 'light' ? 'dark-content' : 'light-content';
+  return useIsFocused() ? <StatusBar barStyle={barStyle} /> : null;
+}
+
 function useBottomInset(isTab: boolean): number {
   const { clearance } = useTabBarLayout();
   const insets = useSafeAreaInsets();
@@ -53,11 +59,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset(isTab);
   const contentStyle = useContentStyle({ isTab, hasFooter: Boolean(footer) });
-  const barStyle = usePaletteName() === 'light' ? 'dark-content' : 'light-content';
-  const isFocused = useIsFocused();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {isFocused && <StatusBar barStyle={barStyle} />}
+      <FocusedStatusBar />
       {backdrop}
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
         {header}

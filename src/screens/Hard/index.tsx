@@ -10,6 +10,7 @@ import { EmptyState } from '../../components/molecules/EmptyState';
 import { TabHeader } from '../../components/molecules/ScreenHeader';
 import { SegmentedControl } from '../../components/molecules/SegmentedControl';
 import { Screen, useContentStyle } from '../../components/templates/Screen';
+import { LIST_WINDOW } from '../../config/listWindow';
 import { getItemAreaId } from '../../domain/catalog';
 import { groupBy } from '../../domain/collections';
 import { getStats } from '../../domain/itemStats';
@@ -84,9 +85,8 @@ export function HardScreen() {
         renderItem={({ item }) => (
           <HardItemCard item={item} stats={getStats(summary.statsByItemId, item.id)} />
         )}
-        initialNumToRender={5}
-        maxToRenderPerBatch={4}
-        windowSize={7}
+        {...LIST_WINDOW}
+        initialNumToRender={3}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={filters}
         ListEmptyComponent={

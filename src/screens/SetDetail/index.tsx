@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { ListCard } from '../../components/atoms/Card';
+import { CardSegment, ListCard } from '../../components/atoms/Card';
+import { Stack } from '../../components/atoms/Layout';
 import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { SectionHeading } from '../../components/molecules/SectionHeading';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
 import { ItemRow } from '../../components/organisms/ItemRow';
 import { MasteryCard } from '../../components/organisms/MasteryCard';
-import { Screen } from '../../components/templates/Screen';
+import { Screen, useContentStyle } from '../../components/templates/Screen';
 import { UnavailableScreen } from '../../components/templates/UnavailableScreen';
+import { LIST_WINDOW } from '../../config/listWindow';
 import { canOpen } from '../../domain/access';
 import { getSetItems } from '../../domain/catalog';
 import { getItemStatus, getStats } from '../../domain/itemStats';
@@ -26,6 +29,7 @@ export function SetDetailScreen({ route }: ScreenProps<'SetDetail'>) {
   const { statsByItemId } = useSummary();
   const hasPremium = useHasPremium();
   const includeQuestions = useSetting('includeQuestionsInFlashcards');
+  const contentStyle = useContentStyle();
   const set = catalog.setsById.get(route.params.setId);
 
   if (!set || !canOpen(set, hasPremium)) {
@@ -39,8 +43,8 @@ export function SetDetailScreen({ route }: ScreenProps<'SetDetail'>) {
 
   const items = getSetItems(catalog, set.id);
   const mastery = computeMastery(items, statsByItemId);
-  return (
-    <Screen header={<ScreenHeader />}>
+  const overview = (
+    <Stack>
       <SetTitle set={set} lastAnsweredAt={mastery.lastAnsweredAt} />
       <MasteryCard mastery={mastery} />
       <ModeGrid setId={set.id} />
@@ -56,15 +60,26 @@ export function SetDetailScreen({ route }: ScreenProps<'SetDetail'>) {
       )}
       <KeyRules rules={set.keyRules} />
       <SectionHeading title={t('setDetail.inThisSet')} />
-      <ListCard>
-        {items.map((item) => (
-          <ItemRow
-            key={item.id}
-            item={item}
-            status={getItemStatus(getStats(statsByItemId, item.id))}
-          />
-        ))}
-      </ListCard>
+    </Stack>
+  );
+
+  return (
+    <Screen header={<ScreenHeader />} isScrollable={false}>
+      <FlatList
+        data={items}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+            <ItemRow item={item} status={getItemStatus(getStats(statsByItemId, item.id))} />
+          </CardSegment>
+        )}
+        {...LIST_WINDOW}
+        // The items start below the first screenful.
+        initialNumToRender={1}
+        ListHeaderComponent={overview}
+        contentContainerStyle={[contentStyle, styles.list]}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: 0 } });

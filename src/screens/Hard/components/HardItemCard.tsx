@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +15,13 @@ import { joinDetails } from '../../../i18n/format';
 import { spacing } from '../../../theme';
 import { AnswerHistory } from './AnswerHistory';
 
-export function HardItemCard({ item, stats }: { item: Item; stats: ItemStats }) {
+export const HardItemCard = memo(function HardItemCard({
+  item,
+  stats,
+}: {
+  item: Item;
+  stats: ItemStats;
+}) {
   const { t } = useTranslation();
   const catalog = useCatalog();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -52,7 +58,7 @@ export function HardItemCard({ item, stats }: { item: Item; stats: ItemStats }) 
       {isExpanded && <ItemAnswer item={item} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },

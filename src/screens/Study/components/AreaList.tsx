@@ -1,32 +1,34 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
 import { Stack } from '../../../components/atoms/Layout';
 import { ChipBar } from '../../../components/molecules/ChipBar';
 import { Notice } from '../../../components/molecules/Notice';
+import { RunningExamCard } from '../../../components/organisms/RunningExamCard';
 import { useContentStyle } from '../../../components/templates/Screen';
-import { type Catalog, getAreaSets } from '../../../domain/catalog';
+import { LIST_WINDOW } from '../../../config/listWindow';
 import { getDownloadFailure, useContentDownload } from '../../../hooks/useContentDownload';
 import { useCatalog, useHasPremium, useSummary } from '../../../hooks/useStores';
 import { useToast } from '../../../hooks/useToast';
 import { useColors } from '../../../theme';
-import { AreaCard } from './AreaCard';
+import { buildStudyRows, type Filter, FILTERS, type StudyRow } from '../studyRows';
+import { AreaRow } from './AreaRow';
 import { DailyPlanCard } from './DailyPlanCard';
+import { SetRow } from './SetRow';
 
-const FILTERS = ['all', 'core', 'substantive', 'free'] as const;
-
-type Filter = (typeof FILTERS)[number];
-
-function listSections(catalog: Catalog, filter: Filter) {
-  return catalog.areas
-    .filter((area) => filter === 'all' || filter === 'free' || area.group === filter)
-    .map((area) => ({
-      area,
-      sets: getAreaSets(catalog, area.id).filter((set) => filter !== 'free' || !set.isPremium),
-    }))
-    .filter(({ sets }) => sets.length > 0);
+function renderRow({ item: row }: { item: StudyRow }) {
+  if (row.kind === 'area')
+    return <AreaRow area={row.area} setCount={row.setCount} masteryPct={row.masteryPct} />;
+  return (
+    <SetRow
+      set={row.set}
+      itemCount={row.itemCount}
+      masteryPct={row.masteryPct}
+      isLast={row.isLast}
+    />
+  );
 }
 
 export function AreaList() {
@@ -45,6 +47,10 @@ export function AreaList() {
 
   const filters = FILTERS.filter((value) => value !== 'free' || !hasPremium);
   const filter = filters.includes(selectedFilter) ? selectedFilter : 'all';
+  const rows = useMemo(
+    () => buildStudyRows(catalog, summary.statsByItemId, filter),
+    [catalog, summary, filter],
+  );
   const failure = error && getDownloadFailure(error);
 
   async function refreshContent() {
@@ -58,12 +64,10 @@ export function AreaList() {
   return (
     <FlatList
       ref={listRef}
-      data={listSections(catalog, filter)}
-      keyExtractor={({ area }) => area.id}
-      renderItem={({ item }) => <AreaCard {...item} summary={summary} />}
-      initialNumToRender={2}
-      maxToRenderPerBatch={1}
-      contentContainerStyle={contentStyle}
+      data={rows}
+      renderItem={renderRow}
+      {...LIST_WINDOW}
+      contentContainerStyle={[contentStyle, styles.list]}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -80,6 +84,7 @@ export function AreaList() {
               action={{ label: t('common.retry'), onPress: () => void refreshContent() }}
             />
           )}
+          <RunningExamCard />
           <DailyPlanCard />
           <ChipBar
             choices={filters.map((value) => ({ value, label: t(`study.groups.${value}`) }))}
@@ -91,3 +96,5 @@ export function AreaList() {
     />
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: 0 } });

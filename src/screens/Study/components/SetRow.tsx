@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CardSegment } from '../../../components/atoms/Card';
 import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Layout';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
@@ -19,37 +20,40 @@ interface SetRowProps {
   set: StudySet;
   itemCount: number;
   masteryPct: number;
+  isLast: boolean;
 }
 
-export const SetRow = memo(function SetRow({ set, itemCount, masteryPct }: SetRowProps) {
+export const SetRow = memo(function SetRow({ set, itemCount, masteryPct, isLast }: SetRowProps) {
   const { t } = useTranslation();
   const openGated = useGatedNavigation();
   const isOpen = canOpen(set, useHasPremium());
   const items = t('common.items', { count: itemCount });
   return (
-    <Touchable
-      aria-label={t(isOpen ? 'study.setLabel' : 'study.lockedSetLabel', {
-        title: set.title,
-        items,
-        masteryPct,
-      })}
-      onPress={() => openGated(set, { name: 'SetDetail', params: { setId: set.id } })}
-      style={styles.row}
-    >
-      <Stack gap="xs" isFlexible>
-        <Text variant="label">{set.title}</Text>
-        <Row isWrapping>
-          <Text variant="caption" color="textMuted" isTabular>
-            {items}
-          </Text>
-          <ProgressBar progress={masteryPct / 100} width={108} />
-          <Text variant="caption" color="textMuted">
-            {t('common.percent', { value: masteryPct })}
-          </Text>
-        </Row>
-      </Stack>
-      <Icon icon={isOpen ? ChevronRight : Lock} color="textMuted" size={isOpen ? 20 : 18} />
-    </Touchable>
+    <CardSegment isFirst={false} isLast={isLast}>
+      <Touchable
+        aria-label={t(isOpen ? 'study.setLabel' : 'study.lockedSetLabel', {
+          title: set.title,
+          items,
+          masteryPct,
+        })}
+        onPress={() => openGated(set, { name: 'SetDetail', params: { setId: set.id } })}
+        style={styles.row}
+      >
+        <Stack gap="xs" isFlexible>
+          <Text variant="label">{set.title}</Text>
+          <Row isWrapping>
+            <Text variant="caption" color="textMuted" isTabular>
+              {items}
+            </Text>
+            <ProgressBar progress={masteryPct / 100} width={108} />
+            <Text variant="caption" color="textMuted">
+              {t('common.percent', { value: masteryPct })}
+            </Text>
+          </Row>
+        </Stack>
+        <Icon icon={isOpen ? ChevronRight : Lock} color="textMuted" size={isOpen ? 20 : 18} />
+      </Touchable>
+    </CardSegment>
   );
 });
 
