@@ -19,7 +19,7 @@ export async function expectPaywall(page: Page): Promise<void> {
 /** From Study: taps the first locked set, and returns its title. */
 export async function openPaywall(page: Page): Promise<string> {
   const row = getLockedSetRows(page).first();
-  const [title] = (await row.innerText()).split('\n');
+  const [title = ''] = (await row.innerText()).split('\n');
   await row.click();
   await expectPaywall(page);
   return title;
