@@ -8,3 +8,8 @@ jest.mock('expo-keep-awake', () => ({
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => {}) }));
+
+// From version 22, Node.js has a WebSocket that would open a real connection.
+globalThis.WebSocket = class {
+  close() {}
+};

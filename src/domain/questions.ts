@@ -15,19 +15,23 @@ export interface Question {
 export const TRUE_FALSE_OPTIONS = ['true', 'false'];
 const DISTRACTOR_COUNT = 3;
 
+/** True if `sibling` is a term whose definition is wrong for `term`. */
+function isDistractor(sibling: Item, term: Item): boolean {
+  return (
+    sibling.kind === 'term' && sibling.answer !== term.answer && sibling.prompt !== term.prompt
+  );
+}
+
 /** Lists the distinct definitions in the set of `term` that are wrong for it. */
 export function listDistractors(catalog: Catalog, term: Item): string[] {
-  const terms = getSetItems(catalog, term.setId).filter((item) => item.kind === 'term');
-  const distractors = new Set(terms.map((sibling) => sibling.answer));
-  for (const sibling of terms) {
-    if (sibling.prompt === term.prompt) distractors.delete(sibling.answer);
-  }
-  return [...distractors];
+  const siblings = getSetItems(catalog, term.setId).filter((item) => isDistractor(item, term));
+  return [...new Set(siblings.map(({ answer }) => answer))];
 }
 
 /** A term can be asked only if its set has another definition to set against it. */
 export function canAsk(catalog: Catalog, item: Item): boolean {
-  return item.kind !== 'term' || listDistractors(catalog, item).length > 0;
+  if (item.kind !== 'term') return true;
+  return getSetItems(catalog, item.setId).some((sibling) => isDistractor(sibling, item));
 }
 
 export function buildMultipleChoiceQuestion(

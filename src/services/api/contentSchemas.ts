@@ -77,13 +77,15 @@ export const essayPromptSchema: v.GenericSchema<EssayPrompt> = v.object({
   }),
 });
 
-export const contentSchema: v.GenericSchema<Content> = v.object({
-  areas: v.array(areaSchema),
-  sets: v.array(studySetSchema),
-  items: v.array(itemSchema),
-  deletedSetIds: strings,
-  examFormats: v.array(examFormatSchema),
-  essayPrompts: v.array(essayPromptSchema),
-  isComplete: v.boolean(),
-  updatedAt: v.string(),
-});
+/** The items are left to `itemSchema`, so that they can be checked without blocking input. */
+export const contentEnvelopeSchema: v.GenericSchema<Omit<Content, 'items'> & { items: unknown[] }> =
+  v.object({
+    areas: v.array(areaSchema),
+    sets: v.array(studySetSchema),
+    items: v.array(v.unknown()),
+    deletedSetIds: strings,
+    examFormats: v.array(examFormatSchema),
+    essayPrompts: v.array(essayPromptSchema),
+    isComplete: v.boolean(),
+    updatedAt: v.string(),
+  });
