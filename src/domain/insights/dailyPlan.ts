@@ -37,8 +37,10 @@ export interface DailyPlan {
 const SECONDS_BY_KIND: Record<Item['kind'], number> = { term: 15, tf: 20, mcq: 40 };
 const RESERVED_MOCK_COUNT = 2;
 const EXTRA_ITEM_COUNT = 12;
+/** Applies until the final review: a shorter interval adds little to recall on the exam day. */
+const EXAM_MIN_INTERVAL_DAYS = 14;
 /** The share of study time that reviews leave for new items, as in benchmarks/dailyPlan.ts. */
-const NEW_ITEM_TIME_SHARE = 0.5;
+const NEW_ITEM_TIME_SHARE = 0.6;
 
 export function estimateSeconds(items: readonly Item[]): number {
   return sumBy(items, (item) => SECONDS_BY_KIND[item.kind]);
@@ -97,7 +99,12 @@ export function buildDailyPlan(
     examDate !== null && examDate >= today ? countDaysBetween(today, examDate) : null;
   const isFinalReview = daysToExam !== null && daysToExam <= FINAL_REVIEW_DAYS;
   const dayStart = restoreDayStart(summary, today);
-  const { dueItems, reviewItems, newItems } = listPlanCandidates(syllabus, dayStart);
+  const minIntervalDays = daysToExam === null || isFinalReview ? 0 : EXAM_MIN_INTERVAL_DAYS;
+  const { dueItems, reviewItems, newItems } = listPlanCandidates(
+    syllabus,
+    dayStart,
+    minIntervalDays,
+  );
   const queue = isFinalReview
     ? [...reviewItems, ...newItems]
     : [...new Set([...dueItems, ...newItems, ...reviewItems])];

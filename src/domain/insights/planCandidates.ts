@@ -16,7 +16,7 @@ export interface DayStart {
 /** Everything that the plan could ask on one day, each list with the most valuable item first. */
 export interface PlanCandidates {
   dueItems: Item[];
-  /** The due items, and all others that were not answered for `FINAL_REVIEW_DAYS`. */
+  /** The items past their FSRS interval, and those not answered for `FINAL_REVIEW_DAYS`. */
   reviewItems: Item[];
   newItems: Item[];
 }
@@ -34,6 +34,14 @@ const MIN_STUDIED_SHARE = 0.5;
 // An area starts as if it had these answers, so that its first few do not decide its error rate.
 const PRIOR_ANSWER_COUNT = 10;
 const PRIOR_ERROR_RATE = 0.35;
+
+/** Above 1, new items concentrate in the most valuable areas; a day still mixes several areas. */
+const AREA_FOCUS_EXPONENT = 3;
+
+/** The share of the exam that one item of `area` stands for. */
+function getItemWeight(area: SyllabusArea): number {
+  return area.share / area.items.length;
+}
 
 function listReservedItems(area: SyllabusArea, dayStart: DayStart): Item[] {
   return area.mockPools.flatMap(({ items, countPerExam }) => {
@@ -56,19 +64,24 @@ function listNewCandidates(area: SyllabusArea, dayStart: DayStart): Candidate[] 
   const items = area.items.filter(
     (item) => dayStart.getState(item).seen === 0 && !reservedItems.has(item),
   );
-  const unseenShare = items.length / area.items.length;
-  const weight = area.share * estimateErrorRate(area.items.map(dayStart.getState)) * unseenShare;
+  const gainPerItem = getItemWeight(area) * estimateErrorRate(area.items.map(dayStart.getState));
+  const weight = items.length * gainPerItem ** AREA_FOCUS_EXPONENT;
   return items.map((item, index) => ({ item, priority: weight / (index + 1) }));
 }
 
-function listReviewCandidates(area: SyllabusArea, dayStart: DayStart) {
+function listReviewCandidates(area: SyllabusArea, dayStart: DayStart, minIntervalDays: number) {
   return area.items.flatMap((item) => {
-    const { memory, lastAnsweredAt } = dayStart.getState(item);
+    const { memory, lastAnsweredAt, seen } = dayStart.getState(item);
     if (!memory) return [];
     const elapsedDays = Math.ceil((dayStart.timestamp - lastAnsweredAt) / MS_PER_DAY);
-    const isDue = elapsedDays >= getReviewIntervalDays(memory);
-    if (!isDue && elapsedDays < FINAL_REVIEW_DAYS) return [];
-    return { item, isDue, priority: area.share * (1 - predictRecall(memory, elapsedDays)) };
+    const isPastInterval = elapsedDays >= getReviewIntervalDays(memory);
+    if (!isPastInterval && elapsedDays < FINAL_REVIEW_DAYS) return [];
+    return {
+      item,
+      isDue: isPastInterval && elapsedDays >= minIntervalDays,
+      // Each further answer to an item adds less, so the priority is divided by `seen`.
+      priority: (getItemWeight(area) * (1 - predictRecall(memory, elapsedDays))) / seen,
+    };
   });
 }
 
@@ -76,8 +89,13 @@ function sortByPriority(candidates: Candidate[]): Item[] {
   return candidates.sort((left, right) => right.priority - left.priority).map(({ item }) => item);
 }
 
-export function listPlanCandidates(syllabus: SyllabusArea[], dayStart: DayStart): PlanCandidates {
-  const reviews = syllabus.flatMap((area) => listReviewCandidates(area, dayStart));
+/** No item is due less than `minIntervalDays` after its latest answer. */
+export function listPlanCandidates(
+  syllabus: SyllabusArea[],
+  dayStart: DayStart,
+  minIntervalDays: number,
+): PlanCandidates {
+  const reviews = syllabus.flatMap((area) => listReviewCandidates(area, dayStart, minIntervalDays));
   return {
     dueItems: sortByPriority(reviews.filter(({ isDue }) => isDue)),
     reviewItems: sortByPriority(reviews),
