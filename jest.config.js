@@ -3,6 +3,7 @@ const reactNativePreset = require('@react-native/jest-preset');
 /** Packages that are published as untranspiled source or as ES modules only. */
 const TRANSFORMED_PACKAGES = [
   '(@?react-native|@react-navigation|@?expo|@bugsnag)[^/]*',
+  'image-dimensions',
   'lucide-react-native',
   'react-error-boundary',
   'standard-navigation',

@@ -27,6 +27,17 @@ test('a launch that cannot read the storage can be tried again', async () => {
   expect(await screen.findByText('Continue as guest')).toBeOnTheScreen();
 });
 
+test('a remount reuses the loaded runtime', async () => {
+  const services = createTestServices();
+  render(<App services={services} />);
+  await screen.findByText('Continue as guest');
+  screen.unmount();
+  const getMany = jest.spyOn(deviceStorage, 'getMany');
+  render(<App services={services} />);
+  await screen.findByText('Continue as guest');
+  expect(getMany).not.toHaveBeenCalled();
+});
+
 test('a render error is shown and reported', async () => {
   const error = new Error('Injected render failure');
   jest.spyOn(console, 'error').mockImplementation(() => {});

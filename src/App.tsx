@@ -12,18 +12,28 @@ import { type AppRuntime, loadAppRuntime } from './stores/appRuntime';
 type Launch =
   { status: 'loading' } | { status: 'failed' } | { status: 'ready'; runtime: AppRuntime };
 
+const runtimesByServices = new WeakMap<AppServices, Promise<AppRuntime>>();
+
+/**
+ * Android can recreate the activity, and so remount the app, inside one JavaScript engine. A second
+ * runtime on the same storage would overwrite the records of the first.
+ */
+function getRuntime(services: AppServices): Promise<AppRuntime> {
+  const runtime = runtimesByServices.get(services) ?? loadAppRuntime(services, deviceStorage);
+  runtimesByServices.set(services, runtime);
+  runtime.catch(() => runtimesByServices.delete(services));
+  return runtime;
+}
+
 function AppLauncher({ services }: { services: AppServices }) {
   const [launch, setLaunch] = useState<Launch>({ status: 'loading' });
   const isLoading = launch.status === 'loading';
 
   useEffect(() => {
     if (!isLoading) return;
-    // By default NetInfo tests the connection against a third party's server.
-    NetInfo.configure({
-      reachabilityUrl: `${services.apiBaseUrl}/healthz`,
-      reachabilityTest: async (response) => response.ok,
-    });
-    loadAppRuntime(services, deviceStorage).then(
+    // By default NetInfo polls a third party's server. Only its `isConnected` is used here.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    getRuntime(services).then(
       (runtime) => setLaunch({ status: 'ready', runtime }),
       (error: unknown) => {
         services.crashReporter.reportError(error);

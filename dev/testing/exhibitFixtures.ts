@@ -1,12 +1,15 @@
 import type { AxiosAdapter } from 'axios';
-import { Image } from 'react-native';
+import { toByteArray } from 'base64-js';
 
 import type { Content } from '../../src/domain/types';
 import { createContent } from './contentFixtures';
 import { createScriptedAdapter } from './scriptedAdapter';
 
+/** The signature and header chunk of a 400 × 200 PNG. */
+const PNG_BASE64 = 'iVBORw0KGgoAAAANSUhEUgAAAZAAAADICAIAAABJdyC1';
+
 /** The data URI of every image that `createExhibitAdapter` serves. */
-export const EXHIBIT_URI = 'data:image/png;base64,AQID';
+export const EXHIBIT_URI = `data:image/png;base64,${PNG_BASE64}`;
 
 /** The set "deeds", with one question per exhibit. The alt text is "Drawing of <id>". */
 export function createExhibitContent(exhibitIds: string[]): Content {
@@ -18,13 +21,12 @@ export function createExhibitContent(exhibitIds: string[]): Content {
   return { ...content, items };
 }
 
-/** Serves the exhibits of `readyIds`, answers 404 otherwise, and mocks the native image decoder. */
+/** Serves the exhibits of `readyIds`, and answers 404 otherwise. */
 export function createExhibitAdapter(readyIds: string[]): AxiosAdapter {
-  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(400, 200));
   const headers = { 'content-type': 'image/png' };
   return createScriptedAdapter(({ url }) =>
     readyIds.some((id) => url === `/exhibits/${id}`)
-      ? { status: 200, headers, data: Uint8Array.of(1, 2, 3).buffer }
+      ? { status: 200, headers, data: toByteArray(PNG_BASE64).buffer }
       : { status: 404 },
   );
 }

@@ -15,8 +15,7 @@ export interface ItemStats {
   isHard: boolean;
   /** The timestamp of the latest attempt or hard mark. */
   updatedAt: number;
-  /** 0 until the first attempt, as is `lastAnsweredAt`. */
-  firstAnsweredAt: number;
+  /** 0 until the first attempt. */
   lastAnsweredAt: number;
   memory: Memory | null;
   /** The state before the local day of `lastAnsweredAt`; null if the item was new on that day. */
@@ -40,7 +39,6 @@ export const EMPTY_STATS: ItemStats = {
   correctStreak: 0,
   isHard: false,
   updatedAt: 0,
-  firstAnsweredAt: 0,
   lastAnsweredAt: 0,
   memory: null,
   previousDay: null,
@@ -75,7 +73,6 @@ export function applyAnswer(stats: ItemStats, correct: boolean, answeredAt: numb
     correctStreak: correct ? stats.correctStreak + 1 : 0,
     isHard: stats.isHard,
     updatedAt: answeredAt,
-    firstAnsweredAt: stats.seen === 0 ? answeredAt : stats.firstAnsweredAt,
     lastAnsweredAt: answeredAt,
     memory: updateMemory(stats.memory, answeredAt - stats.lastAnsweredAt, correct),
     previousDay: getPreviousDay(stats, answeredAt),

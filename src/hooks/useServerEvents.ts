@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { openEventSocket } from '../services/sync/eventSocket';
-import { createDelayedCall } from '../services/sync/timing';
+import { createDelayedCall } from '../services/scheduling';
 import { CONTENT_QUERY_KEY } from '../stores/contentStore';
 import { useAppStateChange } from './useAppStateChange';
 import { useIsOffline } from './useIsOffline';

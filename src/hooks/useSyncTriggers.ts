@@ -2,7 +2,7 @@ import { focusManager, onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Partition } from '../services/storage/progressSchemas';
-import { createDelayedCall } from '../services/sync/timing';
+import { createDelayedCall } from '../services/scheduling';
 import { useRuntime } from './useRuntime';
 import { useSync } from './useSync';
 

@@ -31,3 +31,22 @@ export function createTaskQueue(): <Result>(task: () => Promise<Result>) => Prom
     return result;
   };
 }
+
+/**
+ * Calls `callback` once for any number of `schedule` calls, `getDelayMs()` after the first. Later
+ * calls do not postpone it, so a steady stream of them cannot starve it.
+ */
+export function createDelayedCall(callback: () => void, getDelayMs: () => number) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function cancel(): void {
+    clearTimeout(timer);
+    timer = undefined;
+  }
+  function schedule(): void {
+    timer ??= setTimeout(() => {
+      cancel();
+      callback();
+    }, getDelayMs());
+  }
+  return { schedule, cancel };
+}

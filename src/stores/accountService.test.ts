@@ -33,6 +33,15 @@ describe('sign-in and sign-out', () => {
     expect(device.countVisibleAnswers()).toBe(3);
   });
 
+  test("a sign-in over an open session uploads none of the first account's answers", async () => {
+    await device.signIn(ANN);
+    device.recordAnswers(3);
+    await device.signIn(BEN);
+    await device.sync();
+    expect(listServerIds(api, BEN)).toEqual([]);
+    expect(api.auth.accountsByToken.size).toBe(1);
+  });
+
   test('sign-out revokes the token and removes it from the keychain', async () => {
     await device.signIn(ANN);
     await device.signOut();
@@ -144,7 +153,7 @@ describe('deletion', () => {
     await device.runtime.database.flush();
     const storedText = JSON.stringify([...device.storage.values]);
     expect(storedText).not.toMatch(new RegExp(`${userId}|${ANN}|studied-item|document`));
-    expect(device.runtime.accountDeletion.getState()).toEqual({ userId });
+    expect(device.runtime.accountDeletion.getState()).toEqual({ userId, email: ANN });
     expect(device.runtime.usage.getState().examBuildsUsed).toBe(2);
   });
 

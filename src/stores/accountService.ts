@@ -23,6 +23,8 @@ export class AccountService {
   private readonly enqueueTask = createTaskQueue();
   /** Orders keychain calls, so that a slow `clearToken` cannot remove the next account's token. */
   private readonly enqueueTokenCall = createTaskQueue();
+  /** Orders sign-ins, so that each starts as a guest even if a slow one is still verifying. */
+  private readonly enqueueSignIn = createTaskQueue();
   private sessionController = new AbortController();
 
   constructor(private readonly stores: AccountStores) {}
@@ -33,14 +35,17 @@ export class AccountService {
     return this.enqueueTokenCall(() => this.stores.services.tokenStore.getToken());
   }
 
-  /** Call as a guest, with a normalized `email`. */
+  /** `email` must be normalized. */
   async signIn(email: string, code: string): Promise<void> {
     const { database, http, services, summary } = this.stores;
-    // An earlier sign-out must be on disk, or a restart would pair its account with the new token.
-    await database.flush();
-    const { token, userId } = await verifyCode(http, email, code);
-    await this.enqueueTokenCall(() => services.tokenStore.setToken(token));
-    startSession(this.stores, { userId, email });
+    await this.enqueueSignIn(async () => {
+      void this.signOut();
+      // A sign-out must be on disk, or a restart would pair its account with the new token.
+      await database.flush();
+      const { token, userId } = await verifyCode(http, email, code);
+      await this.enqueueTokenCall(() => services.tokenStore.setToken(token));
+      startSession(this.stores, { userId, email });
+    });
     await summary.refresh();
   }
 

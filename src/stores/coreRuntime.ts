@@ -58,6 +58,8 @@ export async function loadCoreRuntime(services: AppServices, storage: KeyValueSt
     usage,
     toasts: createToastStore(),
     /** Set when an account's data leaves this phone, so that features drop what it owns. */
-    accountDeletion: createStore<{ userId: string | null }>(() => ({ userId: null })),
+    accountDeletion: createStore<{ userId: string | null; email?: string }>(() => ({
+      userId: null,
+    })),
   };
 }

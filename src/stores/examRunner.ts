@@ -48,7 +48,7 @@ export class ExamRunner {
     private readonly index: StoreApi<ExamIndex>,
     private readonly examsById: Map<string, RunningExam>,
   ) {
-    core.session.subscribe(() => this.followSession());
+    core.session.subscribe(() => this.handleSessionChange());
     core.accountDeletion.subscribe(({ userId }) => {
       if (userId !== null) this.discardExamsOf(userId);
     });
@@ -160,7 +160,7 @@ export class ExamRunner {
   }
 
   /** Gives a guest's exam to the account that signs in, and hides other accounts' exams. */
-  private followSession(): void {
+  private handleSessionChange(): void {
     const userId = this.core.recorder.getCurrentOwnerId();
     const { entries } = this.index.getState();
     if (userId !== null && entries.some(({ ownerId }) => ownerId === null)) {

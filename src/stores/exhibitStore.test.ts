@@ -48,14 +48,13 @@ test('an image that does not fit on the disk counts as missing', async () => {
   expect(await downloadExhibits(['grid', 'tree'])).toBe(2);
 });
 
-test('an exhibit that no item uses any more is deleted', async () => {
+test('an exhibit that leaves the catalog is kept for the exams that show it', async () => {
   await downloadExhibits(['grid', 'tree']);
   const update = { ...createExhibitContent(['tree']), updatedAt: '2027-02-01T00:00:00Z' };
   runtime.http.defaults.adapter = createResponseAdapter(update);
   await runtime.content.download();
   await downloadExhibits([]);
-  expect(listStoredIds()).toEqual(['tree']);
-  expect(storage.values.has('exhibits/image/grid')).toBe(false);
+  expect(await runtime.exhibits.readImage('grid')).toBe(EXHIBIT_URI);
 });
 
 test('a corrupt image is downloaded again', async () => {
@@ -64,4 +63,14 @@ test('a corrupt image is downloaded again', async () => {
   expect(await runtime.exhibits.readImage('grid')).toBeNull();
   await downloadExhibits(['grid']);
   expect(await runtime.exhibits.readImage('grid')).toBe(EXHIBIT_URI);
+});
+
+test('the aspect ratio comes from the image’s header', async () => {
+  await downloadExhibits(['grid']);
+  expect(runtime.exhibits.getState().exhibits).toEqual([{ id: 'grid', aspectRatio: 2 }]);
+});
+
+test('an unreadable index does not stop the launch', async () => {
+  storage.unreadableKeys.add('exhibits/index');
+  expect((await loadTestRuntime({ storage })).exhibits.getState().exhibits).toEqual([]);
 });

@@ -1,4 +1,3 @@
-import { Image } from 'react-native';
 import * as v from 'valibot';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -6,12 +5,15 @@ import type { Catalog } from '../domain/catalog';
 import { isConnectionError } from '../services/api/httpClient';
 import { fetchExhibit } from '../services/api/supportApi';
 import { createTaskQueue } from '../services/scheduling';
-import { loadPersistedStore } from '../services/storage/persistedStore';
+import { loadOptionalStore } from '../services/storage/persistedStore';
 import type { CoreRuntime } from './coreRuntime';
 
 /** Lists the stored exhibits. Their images stay on disk until `readImage` asks for one. */
 export interface ExhibitStore extends StoreApi<v.InferOutput<typeof indexSchema>> {
-  /** Makes the stored exhibits match the catalog's. Resolves with how many are still missing. */
+  /**
+   * Stores the catalog's exhibits, and resolves with how many are still missing. One that leaves
+   * the catalog is kept, because a running or finished exam may show it.
+   */
   downloadMissing(): Promise<number>;
   /** Resolves with a data URI, or with null after dropping a damaged image from the index. */
   readImage(exhibitId: string): Promise<string | null>;
@@ -27,16 +29,9 @@ export function listExhibitIds(catalog: Catalog): Set<string> {
   return new Set(catalog.items.flatMap((item) => item.exhibit?.id ?? []));
 }
 
-/** Rejects if `uri` cannot be decoded. */
-function measureAspectRatio(uri: string): Promise<number> {
-  return new Promise((resolve, reject) => {
-    Image.getSize(uri, (width, height) => resolve(width / height), reject);
-  });
-}
-
 export async function loadExhibitStore(core: CoreRuntime): Promise<ExhibitStore> {
   const { database, http, content } = core;
-  const store = await loadPersistedStore(database, 'exhibits/index', indexSchema, { exhibits: [] });
+  const store = await loadOptionalStore(database, 'exhibits/index', indexSchema, { exhibits: [] });
   const enqueue = createTaskQueue();
   const listStoredIds = () => store.getState().exhibits.map(({ id }) => id);
 
@@ -46,19 +41,14 @@ export async function loadExhibitStore(core: CoreRuntime): Promise<ExhibitStore>
   }
 
   async function downloadExhibit(id: string): Promise<void> {
-    const uri = await fetchExhibit(http, id);
-    const aspectRatio = await measureAspectRatio(uri);
+    const { uri, aspectRatio } = await fetchExhibit(http, id);
     await database.writeOnce(new Map([[getImageKey(id), uri]]));
     store.setState(({ exhibits }) => ({ exhibits: [...exhibits, { id, aspectRatio }] }));
   }
 
   async function downloadMissing(): Promise<number> {
-    const { catalog, updatedAt } = content.getState();
-    const usedIds = listExhibitIds(catalog);
+    const usedIds = listExhibitIds(content.getState().catalog);
     const listMissingIds = () => [...usedIds].filter((id) => !listStoredIds().includes(id));
-    // Without `updatedAt` the catalog is incomplete, so an exhibit that it lacks may be in use.
-    const unusedIds = updatedAt === null ? [] : listStoredIds().filter((id) => !usedIds.has(id));
-    unusedIds.forEach(removeExhibit);
     for (const id of listMissingIds()) {
       try {
         await downloadExhibit(id);

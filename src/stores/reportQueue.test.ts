@@ -68,3 +68,11 @@ test('a full queue refuses a report and drops none', async () => {
   expect(await reportQueue.submitReport(createReport('extra'))).toBe('queueFull');
   expect(reportQueue.getState().reports).toEqual(reports);
 });
+
+test('deleting an account drops the queued reports that carry its address', async () => {
+  const { reportQueue, accountDeletion } = await loadTestRuntime();
+  await reportQueue.submitReport({ ...createReport('first'), replyEmail: 'Ann@example.com' });
+  await reportQueue.submitReport(createReport('second'));
+  accountDeletion.setState({ userId: 'ann', email: 'ann@example.com' });
+  expect(reportQueue.getState().reports).toEqual([createReport('second')]);
+});

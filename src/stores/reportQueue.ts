@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { normalizeEmail } from '../domain/signIn';
 import { ITEM_REASONS, type Report } from '../domain/support/reportForm';
 import { getApiFailure } from '../services/api/apiError';
 import { postReport } from '../services/api/supportApi';
 import { createTaskQueue } from '../services/scheduling';
-import { loadPersistedStore } from '../services/storage/persistedStore';
+import { loadOptionalStore } from '../services/storage/persistedStore';
 import type { CoreRuntime } from './coreRuntime';
 
 /** After `queued` and `rateLimited` the report is stored and retried; after the last two it is not. */
@@ -33,11 +34,17 @@ const queueSchema = v.object({
 });
 
 export async function loadReportQueue(core: CoreRuntime): Promise<ReportQueue> {
-  const { database, http, services } = core;
-  const store = await loadPersistedStore(database, 'reports', queueSchema, { reports: [] });
+  const { accountDeletion, database, http, services } = core;
+  const store = await loadOptionalStore(database, 'reports', queueSchema, { reports: [] });
   const enqueue = createTaskQueue();
   const rejectedIds = new Set<string>();
   let retryAt = 0;
+
+  accountDeletion.subscribe(({ email }) =>
+    store.setState(({ reports }) => ({
+      reports: reports.filter(({ replyEmail = '' }) => normalizeEmail(replyEmail) !== email),
+    })),
+  );
 
   /** Returns false if `report` must be sent again later. */
   async function sendReport(report: Report): Promise<boolean> {

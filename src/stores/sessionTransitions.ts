@@ -45,7 +45,7 @@ export function endSession(stores: AccountStores, account: Account, isExpired: b
 }
 
 /** Removes the signed-in account from this phone. The summary must be current. */
-export function removeAccount(stores: AccountStores, { userId }: Account): void {
+export function removeAccount(stores: AccountStores, { userId, email }: Account): void {
   const { accountDeletion, accountStates, database, log, session, settings, summary } = stores;
   const { exams, essays } = summary.getState();
   for (const { id } of [...exams, ...essays]) removeDocument(database, id);
@@ -53,5 +53,5 @@ export function removeAccount(stores: AccountStores, { userId }: Account): void 
   removeAccountState(accountStates, userId);
   settings.setState({ profile: EMPTY_PROFILE, unsyncedProfileFields: [] });
   session.setState({ account: null, visibleUserId: null, expiredEmail: null });
-  accountDeletion.setState({ userId });
+  accountDeletion.setState({ userId, email });
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Profile } from '../domain/types';
+import { profileSchema } from '../services/api/accountApi';
 import type { Database } from '../services/storage/database';
 import { loadPersistedStore } from '../services/storage/persistedStore';
 
@@ -9,11 +10,7 @@ const settingsSchema = v.object({
   hasOnboarded: v.boolean(),
   appearance: v.picklist(['system', 'light', 'dark']),
   includeQuestionsInFlashcards: v.boolean(),
-  profile: v.object({
-    examDate: v.nullable(v.string()),
-    examFormatId: v.nullable(v.string()),
-    dailyMinutes: v.nullable(v.number()),
-  }),
+  profile: profileSchema,
   /** The fields of `profile` that were edited here and not uploaded yet. */
   unsyncedProfileFields: v.array(v.picklist(['examDate', 'examFormatId', 'dailyMinutes'])),
 });

@@ -61,7 +61,7 @@ export async function loadSummaryStore(
     publishSummary();
   }
 
-  async function catchUp(): Promise<void> {
+  async function applyPendingRecords(): Promise<void> {
     let next = cache;
     // Records can be appended, and the session can change, while the log is being read.
     while (!isCacheCurrent(next, listVisiblePartitions())) {
@@ -78,7 +78,7 @@ export async function loadSummaryStore(
       cache = createEmptyCache();
       publishSummary();
     }
-    return enqueue(catchUp);
+    return enqueue(applyPendingRecords);
   }
 
   async function saveSnapshotIfStale(): Promise<void> {

@@ -2,7 +2,7 @@ import { getApiFailure } from '../services/api/apiError';
 import { isConnectionError } from '../services/api/httpClient';
 import type { SyncContext } from '../services/sync/syncContext';
 import { syncProgress } from '../services/sync/syncProgress';
-import { getBackoffMs } from '../services/sync/timing';
+import { getBackoffMs } from '../services/sync/backoff';
 import { type AccountService, SessionEndedError } from './accountService';
 import type { CoreRuntime } from './coreRuntime';
 import { syncProfile, syncUsage } from './settingsSync';

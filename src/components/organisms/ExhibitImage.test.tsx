@@ -40,8 +40,8 @@ test('a missing exhibit is retried without a tap', async () => {
   expect(screen.getByRole('button', { name: ENLARGE_LABEL })).toBeOnTheScreen();
 });
 
-test('a copy of a question falls back to the alt text once its exhibit is unpublished', async () => {
-  const { content } = await openQuestion(['grid']);
+test('a copy of a question falls back to the alt text if its exhibit was never stored', async () => {
+  const { content } = await openQuestion([]);
   const catalog = buildCatalog(createContent([{ id: 'deeds', mcqCount: 1 }]));
   act(() => content.setState({ catalog, updatedAt: '2027-02-01T00:00:00Z' }));
   await advanceTime(100);

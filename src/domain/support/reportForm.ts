@@ -1,14 +1,12 @@
-import * as v from 'valibot';
-
 import type { components } from '../../services/api/schema.gen';
+import { normalizeEmail } from '../signIn';
 
 export type Report = components['schemas']['Report'];
 
 export const ITEM_REASONS = ['wrong_answer', 'outdated', 'unclear', 'typo', 'other'] as const;
 
-// The API's limits on `Report`.
+// The API's limit on `Report`.
 export const MAX_MESSAGE_LENGTH = 2000;
-export const MAX_EMAIL_LENGTH = 254;
 
 export interface ReportForm {
   reason: Report['reason'] | null;
@@ -22,8 +20,6 @@ export interface ReportFormErrors {
   replyEmail?: 'emailInvalid';
 }
 
-const emailSchema = v.pipe(v.string(), v.rfcEmail(), v.maxLength(MAX_EMAIL_LENGTH));
-
 /** These reasons tell an editor nothing without a message. */
 export function isMessageRequired(reason: ReportForm['reason']): boolean {
   return reason === 'other' || reason === 'support';
@@ -36,7 +32,7 @@ export function validateReportForm(form: ReportForm): ReportFormErrors {
   if (form.reason === null) errors.reason = 'reasonMissing';
   if (message === '' && isMessageRequired(form.reason)) errors.message = 'messageMissing';
   if (message.length > MAX_MESSAGE_LENGTH) errors.message = 'messageTooLong';
-  if (replyEmail !== '' && !v.is(emailSchema, replyEmail)) errors.replyEmail = 'emailInvalid';
+  if (replyEmail !== '' && normalizeEmail(replyEmail) === null) errors.replyEmail = 'emailInvalid';
   return errors;
 }
 

@@ -53,31 +53,32 @@ export type AccountApi = ReturnType<typeof createAccountApi>;
 export function createAccountApi(http: HttpClient, token: string, signal?: AbortSignal) {
   const headers = { Authorization: `Bearer ${token}` };
 
-  async function send<Body>(schema: v.GenericSchema<Body>, config: AxiosRequestConfig) {
+  async function sendRequest<Body>(schema: v.GenericSchema<Body>, config: AxiosRequestConfig) {
     const response = await http.request<unknown>({ ...config, headers, signal });
     return v.parse(schema, response.data);
   }
 
   async function sendCommand(method: string, url: string): Promise<void> {
-    await send(v.unknown(), { method, url, validateStatus: (status) => status === 204 });
+    await sendRequest(v.unknown(), { method, url, validateStatus: (status) => status === 204 });
   }
 
   return {
     fetchProgress: (cursor: string | null) =>
-      send(progressPageSchema, { url: '/progress', params: { cursor } }),
+      sendRequest(progressPageSchema, { url: '/progress', params: { cursor } }),
     uploadRecords: (field: RecordField, records: readonly unknown[], resetGeneration: number) =>
-      send(uploadResultSchema, {
+      sendRequest(uploadResultSchema, {
         method: 'post',
         url: UPLOAD_PATHS[field],
         data: { [field]: records, resetGeneration },
       }),
     resetProgress: (resetId: string) =>
-      send(resetResultSchema, { method: 'post', url: '/progress/reset', data: { resetId } }),
-    fetchProfile: () => send(profileSchema, { url: '/profile' }),
-    putProfile: (data: Profile) => send(profileSchema, { method: 'put', url: '/profile', data }),
-    fetchUsage: () => send(usageSchema, { url: '/usage' }),
+      sendRequest(resetResultSchema, { method: 'post', url: '/progress/reset', data: { resetId } }),
+    fetchProfile: () => sendRequest(profileSchema, { url: '/profile' }),
+    putProfile: (data: Profile) =>
+      sendRequest(profileSchema, { method: 'put', url: '/profile', data }),
+    fetchUsage: () => sendRequest(usageSchema, { url: '/usage' }),
     putUsage: (examBuildsUsed: number) =>
-      send(usageSchema, { method: 'put', url: '/usage', data: { examBuildsUsed } }),
+      sendRequest(usageSchema, { method: 'put', url: '/usage', data: { examBuildsUsed } }),
     revokeToken: () => sendCommand('post', '/auth/logout'),
     deleteAccount: () => sendCommand('delete', '/account'),
   };

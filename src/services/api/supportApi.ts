@@ -1,4 +1,5 @@
 import { fromByteArray } from 'base64-js';
+import { imageDimensionsFromData } from 'image-dimensions';
 
 import type { Report } from '../../domain/support/reportForm';
 import type { HttpClient } from './httpClient';
@@ -10,13 +11,19 @@ export async function postReport(http: HttpClient, report: Report): Promise<void
 }
 
 /** Returns the image as a data URI. Rejects with status 404 until the server has processed it. */
-export async function fetchExhibit(http: HttpClient, exhibitId: string): Promise<string> {
+export async function fetchExhibit(
+  http: HttpClient,
+  exhibitId: string,
+): Promise<{ uri: string; aspectRatio: number }> {
   const response = await http.get<ArrayBuffer>(`/exhibits/${encodeURIComponent(exhibitId)}`, {
     responseType: 'arraybuffer',
   });
-  const contentType = String(response.headers['content-type']);
-  if (!contentType.startsWith('image/')) {
-    throw new Error(`Exhibit ${exhibitId} has Content-Type ${contentType}, expected an image`);
-  }
-  return `data:${contentType};base64,${fromByteArray(new Uint8Array(response.data))}`;
+  const bytes = new Uint8Array(response.data);
+  // `Image.getSize` rejects data URIs on Android.
+  const image = imageDimensionsFromData(bytes);
+  if (!image) throw new Error(`The response for exhibit ${exhibitId} is not an image`);
+  return {
+    uri: `data:image/${image.type};base64,${fromByteArray(bytes)}`,
+    aspectRatio: image.width / image.height,
+  };
 }

@@ -51,18 +51,18 @@ export class Database {
       const pendingTexts = new Map(this.pendingTexts);
       const storedTexts = await this.readTexts(batch);
       await forEachWithYield(batch, (key) => {
-        results.push(this.decode(key, pendingTexts.get(key) ?? storedTexts[key], schema));
+        results.push(this.decodeText(key, pendingTexts.get(key) ?? storedTexts[key], schema));
       });
     }
     return results;
   }
 
   write(key: string, value: unknown): void {
-    this.stage(key, encodeValue(value));
+    this.stageText(key, encodeValue(value));
   }
 
   remove(key: string): void {
-    this.stage(key, TOMBSTONE);
+    this.stageText(key, TOMBSTONE);
   }
 
   /** Resolves once every earlier write is on disk. After a rejection the writes are retried. */
@@ -93,7 +93,7 @@ export class Database {
     }
   }
 
-  private decode<Value>(
+  private decodeText<Value>(
     key: string,
     text: string | null | undefined,
     schema: v.GenericSchema<unknown, Value>,
@@ -102,11 +102,11 @@ export class Database {
     const result =
       text === undefined ? { status: 'unreadable' as const } : decodeValue(text, schema);
     if (result.status !== 'found') this.health.setState({ hasDamagedData: true });
-    if (text && result.status === 'corrupt') this.stage(getQuarantineKey(key), text);
+    if (text && result.status === 'corrupt') this.stageText(getQuarantineKey(key), text);
     return result;
   }
 
-  private stage(key: string, text: string): void {
+  private stageText(key: string, text: string): void {
     this.pendingTexts.set(key, text);
     if (!this.isFlushQueued) this.flushInBackground();
   }

@@ -20,3 +20,15 @@ export async function loadPersistedStore<State>(
   if (result.status === 'corrupt') database.write(key, initialState);
   return store;
 }
+
+/** For state that the app can open without: an unreadable value gives a store that is not saved. */
+export function loadOptionalStore<State>(
+  database: Database,
+  key: string,
+  schema: v.GenericSchema<unknown, State>,
+  initialState: NoInfer<State>,
+): Promise<StoreApi<State>> {
+  return loadPersistedStore(database, key, schema, initialState).catch(() =>
+    createStore<State>(() => initialState),
+  );
+}

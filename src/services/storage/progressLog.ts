@@ -115,9 +115,9 @@ export class ProgressLog {
 
   append(partitionId: string, records: readonly ProgressRecord[]): void {
     const { length } = this.getPartition(partitionId);
-    const unsealed = [...(this.openChunks.get(partitionId) ?? []), ...records];
+    const openChunkRecords = [...(this.openChunks.get(partitionId) ?? []), ...records];
     listChunkIndexes(length, length + records.length).forEach((chunkIndex, position) => {
-      const chunk = unsealed.slice(position * CHUNK_SIZE, (position + 1) * CHUNK_SIZE);
+      const chunk = openChunkRecords.slice(position * CHUNK_SIZE, (position + 1) * CHUNK_SIZE);
       this.database.write(getChunkKey(partitionId, chunkIndex), chunk);
       this.openChunks.set(partitionId, chunk.length < CHUNK_SIZE ? chunk : []);
     });

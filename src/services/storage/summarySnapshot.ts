@@ -36,7 +36,6 @@ const statsSchema: v.GenericSchema<ItemStats> = v.object({
   correctStreak: v.number(),
   isHard: v.boolean(),
   updatedAt: v.number(),
-  firstAnsweredAt: v.number(),
   previousDay: v.nullable(reviewStateSchema),
 });
 

@@ -12,23 +12,23 @@ interface ClearOptions {
   beforeCommit(): void;
 }
 
-/** What survives of the first `readOffset` records of a partition. */
-interface Survivors {
+/** What is retained of the first `readOffset` records of a partition. */
+interface RetainedRecords {
   readOffset: number;
   synced: ProgressRecord[];
   unsynced: ProgressRecord[];
 }
 
-const NOTHING_READ: Survivors = { readOffset: 0, synced: [], unsynced: [] };
+const NOTHING_READ: RetainedRecords = { readOffset: 0, synced: [], unsynced: [] };
 
 const isDocument = ({ kind }: ProgressRecord) => kind === 'exam' || kind === 'essay';
 
-async function readSurvivors(
+async function readRetainedRecords(
   log: ProgressLog,
   { id, origin, length, uploadedOffset }: Partition,
-  earlier: Survivors,
+  earlier: RetainedRecords,
   resetAt: ClearOptions['resetAt'],
-): Promise<Survivors> {
+): Promise<RetainedRecords> {
   const splitOffset = Math.max(origin === 'server' ? length : uploadedOffset, earlier.readOffset);
   const synced = await readCompleteRange(log, id, earlier.readOffset, splitOffset);
   const unsynced = await readCompleteRange(log, id, splitOffset, length);
@@ -44,8 +44,8 @@ async function readSurvivors(
   };
 }
 
-function replacePartition(log: ProgressLog, partition: Partition, survivors: Survivors): void {
-  const { synced, unsynced } = survivors;
+function replacePartition(log: ProgressLog, partition: Partition, retained: RetainedRecords): void {
+  const { synced, unsynced } = retained;
   log.removePartition(partition.id);
   if (synced.length + unsynced.length === 0) return;
   const { id } = log.createPartition(partition.ownerId, partition.origin);
@@ -63,21 +63,26 @@ function replacePartition(log: ProgressLog, partition: Partition, survivors: Sur
  * so do unsynced records that were made as a guest or after `resetAt`.
  */
 export async function clearAnswers(log: ProgressLog, options: ClearOptions): Promise<void> {
-  const survivorsById = new Map<string, Survivors>();
-  const getSurvivors = ({ id }: Partition) => survivorsById.get(id) ?? NOTHING_READ;
+  const retainedById = new Map<string, RetainedRecords>();
+  const getRetainedRecords = ({ id }: Partition) => retainedById.get(id) ?? NOTHING_READ;
   const findUnreadPartition = () =>
     listOwnedPartitions(log, options.ownerId).find(
-      (partition) => getSurvivors(partition).readOffset < partition.length,
+      (partition) => getRetainedRecords(partition).readOffset < partition.length,
     );
 
   // The learner can answer while the log is being read.
   for (let unread = findUnreadPartition(); unread; unread = findUnreadPartition()) {
-    const survivors = await readSurvivors(log, unread, getSurvivors(unread), options.resetAt);
-    survivorsById.set(unread.id, survivors);
+    const retained = await readRetainedRecords(
+      log,
+      unread,
+      getRetainedRecords(unread),
+      options.resetAt,
+    );
+    retainedById.set(unread.id, retained);
   }
 
   options.beforeCommit();
   for (const partition of listOwnedPartitions(log, options.ownerId)) {
-    replacePartition(log, partition, getSurvivors(partition));
+    replacePartition(log, partition, getRetainedRecords(partition));
   }
 }

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import type { components } from '../api/schema.gen';
-import { createDelayedCall, getBackoffMs } from './timing';
+import { createDelayedCall } from '../scheduling';
+import { getBackoffMs } from './backoff';
 
 export type EventType = components['schemas']['Event']['type'];
 
@@ -29,7 +30,7 @@ export function openEventSocket(options: EventSocketOptions): () => void {
   let failureCount = 0;
   let isClosed = false;
   const reconnection = createDelayedCall(
-    () => void connect().catch(handleFailure),
+    () => void openConnection().catch(handleFailure),
     () => getBackoffMs(failureCount, Math.random),
   );
 
@@ -38,7 +39,7 @@ export function openEventSocket(options: EventSocketOptions): () => void {
     if (!isClosed) reconnection.schedule();
   }
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     const token = await options.getToken();
     if (isClosed) return;
     let openedAt = Infinity;
@@ -58,7 +59,7 @@ export function openEventSocket(options: EventSocketOptions): () => void {
     };
   }
 
-  connect().catch(handleFailure);
+  openConnection().catch(handleFailure);
   return () => {
     isClosed = true;
     reconnection.cancel();
