@@ -7,7 +7,8 @@ import (
 	"fmt"
 	"slices"
 	"strings"
-	"unicode/utf8"
+
+	jsonv2 "github.com/go-json-experiment/json"
 
 	"pincite/server/internal/apperror"
 	"pincite/server/internal/contract"
@@ -117,7 +118,8 @@ func decodeValidAttempts(body []byte) (batch Batch[model.Attempt], ok bool) {
 	if bytes.Count(body, []byte(",")) > MaxBatchSize*len(properties) {
 		return batch, false
 	}
-	if !utf8.Valid(body) || json.Unmarshal(body, &request) != nil ||
+	// jsonv2 takes half the time of encoding/json. Like the schema, it matches names exactly and demands UTF-8.
+	if jsonv2.Unmarshal(body, &request) != nil ||
 		request.Attempts == nil || len(request.Attempts) > MaxBatchSize || request.ResetGeneration < 0 {
 		return batch, false
 	}

@@ -1,6 +1,7 @@
 package progress_test
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -45,6 +46,15 @@ func FuzzAcceptedAttemptsMatchTheSchema(f *testing.F) {
 		require.NoError(t, err)
 		assert.ElementsMatch(t, validated.Records, batch.Records)
 	})
+}
+
+func TestAttemptPropertyNamesAreCaseSensitive(t *testing.T) {
+	body, err := json.Marshal(apitest.NewAttemptBatch(1))
+	require.NoError(t, err)
+
+	_, err = progress.DecodeAttempts(bytes.Replace(body, []byte("itemId"), []byte("ITEMID"), 1))
+
+	assert.True(t, apperror.HasCode(err, model.ErrorCodeInvalidRecords))
 }
 
 // The typed pass copies fields by name, so a property added to the schema needs a change there and in the attempts table.

@@ -51,6 +51,14 @@ func Pull(ctx context.Context, pool *pgxpool.Pool, userID uuid.UUID, cursor stri
 		if err != nil {
 			return err
 		}
+		page = model.ProgressPage{
+			Attempts: []model.Attempt{}, HardMarks: []model.HardMark{},
+			ExamSessions: []model.ExamSession{}, EssayResponses: []model.EssayResponse{},
+			ResetGeneration: state.resetGeneration, ResetAt: state.resetAt, NextCursor: strconv.FormatInt(start, 10),
+		}
+		if start == state.lastSequence {
+			return nil
+		}
 		bounds := sequenceRange{userID: userID, start: start}
 		if start > state.lastSequence {
 			// The database was restored from a backup that predates this cursor.
@@ -60,30 +68,23 @@ func Pull(ctx context.Context, pool *pgxpool.Pool, userID uuid.UUID, cursor stri
 		if err != nil {
 			return err
 		}
-		page = model.ProgressPage{
-			ResetGeneration: state.resetGeneration, ResetAt: state.resetAt,
-			NextCursor: strconv.FormatInt(bounds.end, 10), HasMore: bounds.end < state.lastSequence,
-		}
+		page.NextCursor, page.HasMore = strconv.FormatInt(bounds.end, 10), bounds.end < state.lastSequence
 		return readRecords(ctx, tx, bounds, &page)
 	})
 	return page, err
 }
 
-func readRecords(ctx context.Context, tx pgx.Tx, bounds sequenceRange, page *model.ProgressPage) (err error) {
-	page.Attempts, err = database.QueryRows(ctx, tx, scanAttempt, `
+// readRecords fills the lists of page in one round trip.
+func readRecords(ctx context.Context, tx pgx.Tx, bounds sequenceRange, page *model.ProgressPage) error {
+	var batch pgx.Batch
+	batch.Queue(`
 		SELECT id, item_id, mode, correct, answered_at, local_date FROM attempts
-		WHERE user_id = $1 AND sequence > $2 AND sequence <= $3 ORDER BY sequence`, bounds.userID, bounds.start, bounds.end)
-	if err != nil {
-		return err
-	}
-	if page.HardMarks, err = readDocuments[model.HardMark](ctx, tx, bounds, HardMarks); err != nil {
-		return err
-	}
-	if page.ExamSessions, err = readDocuments[model.ExamSession](ctx, tx, bounds, ExamSessions); err != nil {
-		return err
-	}
-	page.EssayResponses, err = readDocuments[model.EssayResponse](ctx, tx, bounds, EssayResponses)
-	return err
+		WHERE user_id = $1 AND sequence > $2 AND sequence <= $3 ORDER BY sequence`, bounds.userID, bounds.start, bounds.end).
+		Query(collectInto(&page.Attempts, scanAttempt))
+	queueDocuments(&batch, bounds, HardMarks, &page.HardMarks)
+	queueDocuments(&batch, bounds, ExamSessions, &page.ExamSessions)
+	queueDocuments(&batch, bounds, EssayResponses, &page.EssayResponses)
+	return tx.SendBatch(ctx, &batch).Close()
 }
 
 func scanAttempt(row pgx.CollectableRow) (model.Attempt, error) {
@@ -96,9 +97,16 @@ func scanAttempt(row pgx.CollectableRow) (model.Attempt, error) {
 	return attempt, err
 }
 
-func readDocuments[T any](ctx context.Context, tx pgx.Tx, bounds sequenceRange, kind DocumentKind) ([]T, error) {
-	return database.QueryRows(ctx, tx, pgx.RowTo[T], `
+func queueDocuments[T any](batch *pgx.Batch, bounds sequenceRange, kind DocumentKind, documents *[]T) {
+	batch.Queue(`
 		SELECT body FROM record_documents
 		WHERE user_id = $1 AND sequence > $2 AND sequence <= $3 AND kind = $4 ORDER BY sequence`,
-		bounds.userID, bounds.start, bounds.end, kind)
+		bounds.userID, bounds.start, bounds.end, kind).Query(collectInto(documents, pgx.RowTo[T]))
+}
+
+func collectInto[T any](records *[]T, scan pgx.RowToFunc[T]) func(pgx.Rows) error {
+	return func(rows pgx.Rows) (err error) {
+		*records, err = pgx.CollectRows(rows, scan)
+		return err
+	}
 }
