@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { createStylesHook, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
@@ -34,7 +34,13 @@ export function Chip({ label, onPress, isSelected = false, role = 'radio', icon 
   );
 }
 
+/** Chips that wrap onto several lines. */
+export function ChipGroup(props: ViewProps) {
+  return <View {...props} style={useStyles().group} />;
+}
+
 const useStyles = createStylesHook((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
   target: { justifyContent: 'center', paddingVertical: 3, maxWidth: '100%' },
   chip: {
     flexDirection: 'row',

@@ -1,9 +1,17 @@
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { use } from 'react';
+import {
+  Dimensions,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import {
   type ColorName,
   fonts,
   type FontWeight,
+  getMaxFontScale,
+  MaxFontScaleContext,
   type TextVariant,
   typography,
   useColors,
@@ -18,9 +26,8 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
-/** The largest styles already exceed body text at 200%, and would split words if they doubled. */
-const MAX_LARGE_FONT_SCALE = 1.4;
+/** The window width that gutters, a card's padding and a row's icon take from a line of text. */
+const LINE_INSET = 104;
 
 export function Text({
   variant = 'body',
@@ -32,10 +39,17 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
-  const isLarge = typography[variant].fontSize >= typography.figure.fontSize;
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    getMaxFontScale(
+      typeof props.children === 'string' ? props.children : '',
+      typography[variant].fontSize,
+      Dimensions.get('window').width - LINE_INSET,
+    ),
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         styles[variant],

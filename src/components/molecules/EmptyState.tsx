@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing, type Tone } from '../../theme';
 import { Button, type ButtonProps } from '../atoms/Button';
 import { IconTile } from '../atoms/IconTile';
@@ -17,9 +18,10 @@ interface EmptyStateProps {
 
 /** An empty or error state, centred in the free space. */
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Stack gap="lg" style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={88} />
+      <IconTile icon={icon} tone={tone} size={isNarrow ? 48 : 88} />
       <Stack gap="sm" style={styles.text}>
         <Text role="heading" variant="question" align="center">
           {title}
@@ -34,7 +36,12 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
-  text: { maxWidth: 300 },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.lg,
+  },
+  text: { maxWidth: 288 },
   action: { minWidth: 160 },
 });

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '../../theme';
 import { Icon } from '../atoms/Icon';
-import { IconTile } from '../atoms/IconTile';
 import { Stack } from '../atoms/Layout';
+import { RowTile } from '../atoms/RowTile';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 
@@ -38,7 +38,7 @@ export function ListRow({
 }: ListRowProps) {
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? <RowTile icon={icon} tone={tone} /> : leading}
       <Stack gap="none" isFlexible>
         <Text variant="label" color={tone === 'error' ? 'error' : 'text'}>
           {title}

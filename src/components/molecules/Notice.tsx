@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii, sizes, spacing, type Tone, tones, useColors } from '../../theme';
 import { Icon } from '../atoms/Icon';
-import { Row } from '../atoms/Layout';
 import { LinkButton } from '../atoms/LinkButton';
 import { Text } from '../atoms/Text';
 
@@ -18,24 +18,27 @@ interface NoticeProps {
 export function Notice({ message, tone = 'info', icon = Info, action }: NoticeProps) {
   const { color, surface } = tones[tone];
   const backgroundColor = useColors()[surface];
+  const isNarrow = useIsNarrow();
   return (
-    <Row style={[styles.notice, { backgroundColor }]}>
-      <Icon icon={icon} color={color} size={18} />
+    <View style={[styles.notice, !isNarrow && styles.row, { backgroundColor }]}>
+      {!isNarrow && <Icon icon={icon} color={color} size={18} />}
       <Text
         aria-live="polite"
         variant="caption"
         weight="medium"
         color={color}
-        style={styles.message}
+        style={[styles.message, !isNarrow && styles.flexible]}
       >
         {message}
       </Text>
       {action && <LinkButton {...action} color={color} />}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radii.tile },
-  message: { flex: 1, paddingVertical: spacing.sm + 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  flexible: { flex: 1 },
+  message: { paddingVertical: spacing.sm + 2 },
 });

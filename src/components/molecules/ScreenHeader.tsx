@@ -34,13 +34,7 @@ export function ScreenHeader({
         onPress={onLeave ?? (() => navigation.goBack())}
       />
       {title !== undefined && (
-        <Text
-          role="heading"
-          variant="heading"
-          align="center"
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
+        <Text role="heading" variant="heading" align="center" style={styles.title}>
           {title}
         </Text>
       )}

@@ -1,14 +1,19 @@
+import { use } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook, radii, spacing } from '../../theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { createStylesHook, MAX_FONT_SCALE, MaxFontScaleContext, radii, spacing } from '../../theme';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 import type { ChoiceGroupProps } from './ChipBar';
 
 export function SegmentedControl<Value>({ choices, value, onChange }: ChoiceGroupProps<Value>) {
   const styles = useStyles();
+  // Inside a `FixedView` the labels stay small enough for one row.
+  const isFullyScaled = use(MaxFontScaleContext) === MAX_FONT_SCALE;
+  const isStacked = useIsNarrow() && isFullyScaled;
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" style={[styles.track, !isStacked && styles.row]}>
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         return (
@@ -17,7 +22,7 @@ export function SegmentedControl<Value>({ choices, value, onChange }: ChoiceGrou
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, !isStacked && styles.column, isSelected && styles.selected]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'textMuted'} align="center">
               {choice.label}
@@ -31,11 +36,12 @@ export function SegmentedControl<Value>({ choices, value, onChange }: ChoiceGrou
 
 const useStyles = createStylesHook((colors) => ({
   track: {
-    flexDirection: 'row',
     padding: 3,
     borderRadius: radii.control,
     backgroundColor: colors.progressTrack,
   },
-  segment: { flex: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.tile },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  segment: { justifyContent: 'center', padding: spacing.xs, borderRadius: radii.tile },
   selected: { backgroundColor: colors.surface },
 }));

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import {
   createStylesHook,
+  MAX_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -12,6 +13,7 @@ import {
 } from '../../theme';
 import { Stack } from '../atoms/Layout';
 import { Text } from '../atoms/Text';
+import { FieldNote } from './FieldNote';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -24,13 +26,12 @@ export function TextField({ label, error, hint, style, ...props }: TextFieldProp
   const colors = useColors();
   const paletteName = usePaletteName();
   const [isFocused, setIsFocused] = useState(false);
-  const note = error ?? hint;
   return (
     <Stack gap="sm">
       <Text variant="label">{label}</Text>
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={paletteName === 'light' ? 'light' : 'dark'}
         {...props}
@@ -44,11 +45,7 @@ export function TextField({ label, error, hint, style, ...props }: TextFieldProp
           style,
         ]}
       />
-      {note !== undefined && (
-        <Text aria-live="polite" variant="caption" color={error ? 'error' : 'textMuted'}>
-          {note}
-        </Text>
-      )}
+      <FieldNote error={error} hint={hint} />
     </Stack>
   );
 }

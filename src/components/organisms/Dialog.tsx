@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 
-import { createStylesHook, radii, spacing } from '../../theme';
+import { createStylesHook, MAX_FONT_SCALE, MaxFontScaleContext, radii, spacing } from '../../theme';
 import { Button, type ButtonProps } from '../atoms/Button';
-import { Stack } from '../atoms/Layout';
+import { FixedView } from '../atoms/FixedView';
+import { TapGuard } from '../atoms/TapGuard';
 import { Text } from '../atoms/Text';
 
 interface DialogProps {
@@ -38,23 +39,29 @@ export function Dialog({
       onRequestClose={onDismiss}
     >
       <View style={styles.scrim}>
-        <ScrollView bounces={false} style={styles.dialog} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="figure">
-            {title}
-          </Text>
-          {message !== undefined && <Text color="textMuted">{message}</Text>}
-          {children}
-          <Stack gap="sm" style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-            <Button
-              variant="ghost"
-              label={dismissLabel ?? t('common.cancel')}
-              onPress={onDismiss}
-            />
-          </Stack>
-        </ScrollView>
+        <View style={styles.dialog}>
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            <ScrollView bounces={false} persistentScrollbar contentContainerStyle={styles.content}>
+              <Text role="heading" variant="figure">
+                {title}
+              </Text>
+              {message !== undefined && <Text color="textMuted">{message}</Text>}
+              {children}
+            </ScrollView>
+          </MaxFontScaleContext>
+          <FixedView>
+            <TapGuard style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.label} {...action} />
+              ))}
+              <Button
+                variant={actions.length > 0 ? 'ghost' : 'secondary'}
+                label={dismissLabel ?? t('common.cancel')}
+                onPress={onDismiss}
+              />
+            </TapGuard>
+          </FixedView>
+        </View>
       </View>
     </Modal>
   );
@@ -65,17 +72,23 @@ const useStyles = createStylesHook((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: 56,
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 360,
     borderRadius: radii.flashcard,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
-  actions: { paddingTop: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.sm },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+  },
 }));

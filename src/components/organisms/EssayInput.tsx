@@ -6,12 +6,14 @@ import { countWords, MAX_ESSAY_LENGTH } from '../../domain/essays/drafts';
 import { useRuntime } from '../../hooks/useRuntime';
 import {
   createStylesHook,
+  MAX_FONT_SCALE,
   radii,
   spacing,
   typography,
   useColors,
   usePaletteName,
 } from '../../theme';
+import { FixedView } from '../atoms/FixedView';
 import { Row } from '../atoms/Layout';
 import { Text } from '../atoms/Text';
 import { useContentStyle } from '../templates/Screen';
@@ -40,22 +42,24 @@ export function EssayInput({ text, onChangeText }: EssayInputProps) {
         placeholder={t('essays.editor.placeholder')}
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={paletteName === 'light' ? 'light' : 'dark'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_ESSAY_LENGTH}
         value={text}
         onChangeText={onChangeText}
         style={styles.input}
       />
-      <Row isSpread isWrapping gap="xs">
-        <Text variant="caption" weight="semibold" color={isAtLimit ? 'error' : 'text'}>
-          {isAtLimit
-            ? t('essays.editor.lengthLimit', { count: MAX_ESSAY_LENGTH })
-            : t('essays.words', { count: countWords(text) })}
-        </Text>
-        <Text variant="caption" color={hasWriteError ? 'error' : 'textMuted'}>
-          {t(hasWriteError ? 'essays.editor.notSaved' : 'essays.editor.saved')}
-        </Text>
-      </Row>
+      <FixedView>
+        <Row isSpread isWrapping gap="xs">
+          <Text variant="caption" weight="semibold" color={isAtLimit ? 'error' : 'text'}>
+            {isAtLimit
+              ? t('essays.editor.lengthLimit', { count: MAX_ESSAY_LENGTH })
+              : t('essays.words', { count: countWords(text) })}
+          </Text>
+          <Text variant="caption" color={hasWriteError ? 'error' : 'textMuted'}>
+            {t(hasWriteError ? 'essays.editor.notSaved' : 'essays.editor.saved')}
+          </Text>
+        </Row>
+      </FixedView>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Size, usePinchZoom } from '../../hooks/usePinchZoom';
 import { contentColumn, PaletteContext, palettes, spacing } from '../../theme';
+import { FixedView } from '../atoms/FixedView';
 import { IconButton } from '../atoms/IconButton';
 import { Row } from '../atoms/Layout';
 import { Text } from '../atoms/Text';
@@ -45,9 +46,9 @@ export function ExhibitViewer({ uri, altText, aspectRatio, onClose }: ExhibitVie
           style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
         >
           <StatusBar barStyle="light-content" />
-          <View style={styles.bar}>
+          <FixedView style={styles.bar}>
             <ScreenHeader title={t('exhibit.title')} leaveAction="close" onLeave={onClose} />
-          </View>
+          </FixedView>
           <GestureDetector gesture={gesture}>
             <View
               accessible
@@ -63,21 +64,23 @@ export function ExhibitViewer({ uri, altText, aspectRatio, onClose }: ExhibitVie
               </Animated.View>
             </View>
           </GestureDetector>
-          <Row style={styles.bar}>
-            <IconButton
-              icon={ZoomOut}
-              accessibilityLabel={t('exhibit.zoomOut')}
-              onPress={() => multiplyScale(1 / ZOOM_STEP)}
-            />
-            <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
-              {t('exhibit.zoomHint')}
-            </Text>
-            <IconButton
-              icon={ZoomIn}
-              accessibilityLabel={t('exhibit.zoomIn')}
-              onPress={() => multiplyScale(ZOOM_STEP)}
-            />
-          </Row>
+          <FixedView style={styles.bar}>
+            <Row>
+              <IconButton
+                icon={ZoomOut}
+                accessibilityLabel={t('exhibit.zoomOut')}
+                onPress={() => multiplyScale(1 / ZOOM_STEP)}
+              />
+              <Text variant="caption" color="textMuted" align="center" style={styles.hint}>
+                {t('exhibit.zoomHint')}
+              </Text>
+              <IconButton
+                icon={ZoomIn}
+                accessibilityLabel={t('exhibit.zoomIn')}
+                onPress={() => multiplyScale(ZOOM_STEP)}
+              />
+            </Row>
+          </FixedView>
         </GestureHandlerRootView>
       </PaletteContext>
     </Modal>

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ItemStatus } from '../../domain/itemStats';
 import type { Item } from '../../domain/types';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing, type Tone } from '../../theme';
 import { Badge } from '../atoms/Badge';
 import { Icon } from '../atoms/Icon';
-import { Stack } from '../atoms/Layout';
+import { Row, Stack } from '../atoms/Layout';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 import { ItemAnswer } from './ItemAnswer';
@@ -28,6 +29,10 @@ interface ItemRowProps {
 export const ItemRow = memo(function ItemRow({ item, status = 'new' }: ItemRowProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isNarrow = useIsNarrow();
+  const badge = status !== 'new' && (
+    <Badge label={t(`common.status.${status}`)} tone={STATUS_TONES[status]} />
+  );
   const isTerm = item.kind === 'term';
   return (
     <View>
@@ -54,11 +59,12 @@ export const ItemRow = memo(function ItemRow({ item, status = 'new' }: ItemRowPr
               {item.answer}
             </Text>
           )}
+          {badge && isNarrow && <Row>{badge}</Row>}
         </Stack>
-        {status === 'new' ? (
-          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={18} />
+        {badge && !isNarrow ? (
+          badge
         ) : (
-          <Badge label={t(`common.status.${status}`)} tone={STATUS_TONES[status]} />
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={18} />
         )}
       </Touchable>
       {isExpanded && <ItemAnswer item={item} />}

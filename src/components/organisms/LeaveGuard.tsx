@@ -10,13 +10,25 @@ interface LeaveGuardProps {
   message: string;
   leaveLabel: string;
   stayLabel: string;
+  /** Whether leaving keeps the learner's work. */
+  isSaved?: boolean;
+  /** If set, going back calls it and stays on the screen. */
+  onBack?: () => void;
 }
 
 /** While `isActive`, asks before a button, a swipe or Android's back button closes the screen. */
-export function LeaveGuard({ isActive, title, message, leaveLabel, stayLabel }: LeaveGuardProps) {
+export function LeaveGuard({
+  isActive,
+  title,
+  message,
+  leaveLabel,
+  stayLabel,
+  isSaved,
+  onBack,
+}: LeaveGuardProps) {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isActive, ({ data }) => (onBack ? onBack() : setBlockedAction(data.action)));
 
   if (!blockedAction) return null;
   function leaveScreen(action: NavigationAction): void {
@@ -28,7 +40,11 @@ export function LeaveGuard({ isActive, title, message, leaveLabel, stayLabel }: 
       title={title}
       message={message}
       actions={[
-        { label: leaveLabel, variant: 'danger', onPress: () => leaveScreen(blockedAction) },
+        {
+          label: leaveLabel,
+          variant: isSaved ? 'primary' : 'danger',
+          onPress: () => leaveScreen(blockedAction),
+        },
       ]}
       dismissLabel={stayLabel}
       onDismiss={() => setBlockedAction(null)}

@@ -2,17 +2,27 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../hooks/useRuntime';
-import { contentColumn, createStylesHook, PaletteContext, radii, spacing } from '../../theme';
+import {
+  contentColumn,
+  createStylesHook,
+  PaletteContext,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme';
+import { FixedView } from '../atoms/FixedView';
 import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 
 const DURATION_MS = 4500;
+/** The toast starts below the header, so that it hides neither Back nor a timer. */
+const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.md;
 const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 
 export function ToastHost() {
@@ -30,7 +40,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.overlay, { top: insets.top + spacing.sm }]}>
+    <FixedView style={[styles.overlay, { top: insets.top + HEADER_HEIGHT }]}>
       <Animated.View key={toast.message} entering={FadeInUp.duration(200)} style={styles.toast}>
         <PaletteContext value="navy">
           <Icon icon={ICONS[toast.tone]} color={toast.tone} />
@@ -39,7 +49,7 @@ export function ToastHost() {
           </Text>
         </PaletteContext>
       </Animated.View>
-    </View>
+    </FixedView>
   );
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTabBarLayout } from '../../hooks/useTabBarLayout';
 import { contentColumn, createStylesHook, spacing, usePaletteName } from '../../theme';
+import { FixedView } from '../atoms/FixedView';
 import { OfflineBanner, WriteErrorBanner } from '../organisms/StatusBanners';
 
 interface ScreenProps {
@@ -63,11 +64,11 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <FocusedStatusBar />
       {backdrop}
-      <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+      <FixedView style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
         {header}
         <WriteErrorBanner />
         {isTab && <OfflineBanner />}
-      </View>
+      </FixedView>
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
@@ -80,7 +81,7 @@ export function Screen({
         <View style={styles.body}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+        <FixedView style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</FixedView>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -65,6 +65,7 @@ export const settings = {
   hasPremium: 'Lifetime Premium',
   hasPremiumHint: 'Everything is unlocked. Thank you!',
   restore: 'Restore purchase',
+  restoreHint: 'If you bought Premium on another device',
   restoring: 'Checking with the store…',
   examDate: 'Exam date',
   noExamDate: 'Not set',
@@ -80,7 +81,7 @@ export const settings = {
     title: 'Reset your progress?',
     removedForGuest: 'Your answers, mastery, streak and Hard list on this phone.',
     removedForAccount: 'Your answers, mastery, streak and Hard list, on all of your devices.',
-    kept: 'Exam history, essays, Premium and your exam build count.',
+    kept: 'Exam history, essays, Premium and the count of free exams you have used.',
     hiddenAccount:
       "The account you signed out of isn't reset. Its progress, exams and essays are hidden until you sign in again.",
     confirm: 'Reset',
@@ -90,7 +91,7 @@ export const settings = {
     action: 'Delete account',
     title: 'Delete your account?',
     removed: 'Your email address and all progress, from our server and every signed-in device.',
-    kept: "Premium and this phone's exam build count.",
+    kept: "Premium and this phone's count of free exams used.",
     confirm: 'Delete forever',
   },
   irreversible: "This can't be undone.",
@@ -127,7 +128,7 @@ export const privacy = {
     },
     account: {
       title: 'With an account',
-      text: 'We store your email address, answers, Hard marks, finished exams, essays, study goal and count of exam builds, so that they reach your other devices. Editors see how often each question is missed, but not by whom.',
+      text: 'We store your email address, answers, Hard marks, finished exams, essays, study goal and count of exams started, so that they reach your other devices. Editors see how often each question is missed, but not by whom.',
     },
     reports: {
       title: 'Messages and crash reports',

@@ -21,8 +21,6 @@ export const essays = {
     showEarlier: 'Show earlier responses',
     locked: 'Locked, Premium',
     scored: 'Scored',
-    emptyTitle: 'Connect to download assignments',
-    emptyMessage: 'Once they are on your phone, you can write offline.',
   },
   assignment: { task: 'Your task', facts: 'Facts', authorities: 'Authorities' },
   start: {
@@ -76,6 +74,7 @@ export const essays = {
   },
   scoring: {
     step: 'Self-score · {{number}} of {{total}}',
+    points: '{{score}} of {{maxScore}} points',
     instruction: 'Check each statement that is true of your response.',
     modelAnswer: 'Model answer',
     writtenElsewhere: 'No text was typed in the app. Compare your own copy with the model answer.',

@@ -13,12 +13,12 @@ export const exams = {
   },
   sectionPosition: 'Section {{number}}: {{name}}',
   answered: '{{part}} of {{total}} answered',
-  noContent: 'After one download, exams work offline too.',
   runningToast: 'Your exam is still running. Resume it in Exams.',
   expiredToast: 'Time ran out. Your exam has been scored.',
   home: {
     title: 'Practice under exam conditions',
     message: 'Choose the areas, length and time limit.',
+    noBuildsLeft: 'Your {{limit}} free exams are used. Premium has no limit.',
     build: 'Build exam',
     buildsLeft: '{{count}} of {{limit}} left',
     mock: 'Full-length mock exam',

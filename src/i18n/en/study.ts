@@ -58,7 +58,8 @@ export const hard = {
   empty: {
     hard: {
       title: 'No hard questions yet — keep practising.',
-      message: 'Items you keep missing collect here until you get them right three times in a row.',
+      message:
+        'Items you keep missing collect here until you get them right three times in a row. Recent misses are under Weak.',
     },
     weak: {
       title: 'No weak spots right now',

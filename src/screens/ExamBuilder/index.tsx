@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components/atoms/Card';
 import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { SwitchRow } from '../../components/molecules/SwitchRow';
-import { NoExamContent } from '../../components/organisms/NoExamContent';
+import { NoContent } from '../../components/organisms/NoContent';
 import { StartExamButton } from '../../components/organisms/StartExamButton';
 import { Screen } from '../../components/templates/Screen';
 import {
@@ -25,7 +25,7 @@ export function ExamBuilderScreen() {
   if (context.catalog.sets.length === 0) {
     return (
       <Screen header={header}>
-        <NoExamContent />
+        <NoContent />
       </Screen>
     );
   }

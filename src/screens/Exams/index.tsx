@@ -3,9 +3,9 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { ListCard } from '../../components/atoms/Card';
+import { CardSegment, ListCard } from '../../components/atoms/Card';
 import { Stack } from '../../components/atoms/Layout';
 import { Text } from '../../components/atoms/Text';
 import { ListRow } from '../../components/molecules/ListRow';
@@ -13,10 +13,12 @@ import { TabHeader } from '../../components/molecules/ScreenHeader';
 import { SectionHeading } from '../../components/molecules/SectionHeading';
 import { RunningExamCard } from '../../components/organisms/RunningExamCard';
 import { Screen, useContentStyle } from '../../components/templates/Screen';
+import { LIST_WINDOW } from '../../config/listWindow';
 import { PRACTICE_TARGET_PCT } from '../../domain/exams/results';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRunningExam } from '../../hooks/useExams';
 import { useSummary } from '../../hooks/useStores';
+import { spacing } from '../../theme';
 import { BuildCard } from './components/BuildCard';
 import { PastExamRow } from './components/PastExamRow';
 
@@ -51,7 +53,7 @@ export function ExamsScreen() {
   );
 
   const targetNote = (
-    <Text variant="caption" color="textMuted" align="center">
+    <Text variant="caption" color="textMuted" align="center" style={styles.note}>
       {t('exams.home.target', { target: PRACTICE_TARGET_PCT })}
     </Text>
   );
@@ -61,22 +63,28 @@ export function ExamsScreen() {
       <FlatList
         data={exams}
         keyExtractor={(exam) => exam.id}
-        renderItem={({ item }) => <PastExamRow exam={item} />}
-        initialNumToRender={6}
-        contentContainerStyle={contentStyle}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === exams.length - 1}>
+            <PastExamRow exam={item} />
+          </CardSegment>
+        )}
+        {...LIST_WINDOW}
+        contentContainerStyle={[contentStyle, styles.list]}
         ListHeaderComponent={header}
         ListFooterComponent={exams.length > 0 ? targetNote : null}
         ListEmptyComponent={
-          <ListCard>
+          <CardSegment isFirst isLast>
             <ListRow
               icon={ClipboardCheck}
               tone="neutral"
               title={t('exams.home.emptyHistory')}
               subtitle={t('exams.home.emptyHistoryHint')}
             />
-          </ListCard>
+          </CardSegment>
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: 0 }, note: { paddingTop: spacing.md } });

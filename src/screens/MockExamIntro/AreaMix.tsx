@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/atoms/Card';
-import { Row, Stack } from '../../components/atoms/Layout';
+import { Row } from '../../components/atoms/Layout';
 import { Text } from '../../components/atoms/Text';
 import { SectionHeading } from '../../components/molecules/SectionHeading';
 import type { FormatSection } from '../../domain/exams/mockExam';
@@ -19,10 +19,9 @@ export function AreaMix({ section: { areaWeights } }: { section: FormatSection }
       <SectionHeading title={t('exams.mock.coverage')} />
       <Card>
         {sortedWeights.map(({ areaId, weight }) => (
-          <Row key={areaId} accessible role="group">
-            <Stack isFlexible>
-              <Text>{areasById.get(areaId)?.shortName}</Text>
-            </Stack>
+          <Row key={areaId} accessible role="group" isSpread isWrapping>
+            <Text>{areasById.get(areaId)?.shortName}</Text>
+
             <Text variant="label">
               {t('common.percent', { value: toPercent(weight, totalWeight) })}
             </Text>

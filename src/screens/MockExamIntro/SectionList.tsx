@@ -19,10 +19,9 @@ export function SectionList({ sections }: { sections: FormatSection[] }) {
     <ListCard>
       {sections.map((section, index) => (
         <Stack key={index} gap="xs" style={styles.row}>
-          <Row>
-            <Stack isFlexible>
-              <Text variant="label">{section.name}</Text>
-            </Stack>
+          <Row isSpread isWrapping>
+            <Text variant="label">{section.name}</Text>
+
             <Badge label={getDurationText(section.timeLimitMin)} />
           </Row>
           <Text variant="caption" color="textMuted">

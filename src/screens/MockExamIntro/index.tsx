@@ -5,8 +5,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/atoms/Card';
-import { IconTile } from '../../components/atoms/IconTile';
 import { Row, Stack } from '../../components/atoms/Layout';
+import { RowTile } from '../../components/atoms/RowTile';
 import { Text } from '../../components/atoms/Text';
 import { FigureRow } from '../../components/molecules/FigureRow';
 import { HeroCard } from '../../components/molecules/HeroCard';
@@ -75,7 +75,7 @@ export function MockExamIntroScreen({ route }: ScreenProps<'MockExamIntro'>) {
       <Card tabIndex={0}>
         {rules.map(({ name, icon }) => (
           <Row key={name} gap="md">
-            <IconTile icon={icon} size={32} />
+            <RowTile icon={icon} size={32} />
             <Stack isFlexible>
               <Text>{t(`exams.mock.rules.${name}`)}</Text>
             </Stack>

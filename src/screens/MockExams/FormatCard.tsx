@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/atoms/Badge';
 import { useCardStyles } from '../../components/atoms/Card';
 import { Icon } from '../../components/atoms/Icon';
-import { IconTile } from '../../components/atoms/IconTile';
 import { Row, Stack } from '../../components/atoms/Layout';
+import { RowTile } from '../../components/atoms/RowTile';
 import { Text } from '../../components/atoms/Text';
 import { Touchable } from '../../components/atoms/Touchable';
 import { measureFormat } from '../../domain/exams/mockExam';
@@ -29,7 +29,7 @@ export function FormatCard({ format, isGoal }: { format: ExamFormat; isGoal: boo
       style={[cardStyles.surface, cardStyles.padded]}
     >
       <Row gap="md">
-        <IconTile icon={ClipboardList} tone={isGoal ? 'accent' : 'info'} />
+        <RowTile icon={ClipboardList} tone={isGoal ? 'accent' : 'info'} />
         <Stack gap="none" isFlexible>
           <Text variant="heading">{format.name}</Text>
           <Text variant="caption" color="textMuted">

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/atoms/Text';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { ScreenHeader } from '../../components/molecules/ScreenHeader';
-import { NoExamContent } from '../../components/organisms/NoExamContent';
+import { NoContent } from '../../components/organisms/NoContent';
 import { Screen } from '../../components/templates/Screen';
 import { isFormatSupported } from '../../domain/exams/mockExam';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -17,7 +17,7 @@ function FormatList() {
   const catalog = useCatalog();
   const { examFormatId } = useSetting('profile');
   const formats = catalog.examFormats.filter(isFormatSupported);
-  if (catalog.sets.length === 0) return <NoExamContent />;
+  if (catalog.sets.length === 0) return <NoContent />;
   if (formats.length === 0) {
     return (
       <EmptyState

@@ -7,6 +7,7 @@ import { Button } from '../../components/atoms/Button';
 import { Stack } from '../../components/atoms/Layout';
 import { LinkButton } from '../../components/atoms/LinkButton';
 import { Text } from '../../components/atoms/Text';
+import { FieldNote } from '../../components/molecules/FieldNote';
 import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { StepHeading } from '../../components/molecules/StepHeading';
 import { Screen } from '../../components/templates/Screen';
@@ -44,9 +45,10 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
         </StepHeading>
         <Stack gap="sm">
           <CodeInput code={form.code} isInvalid={form.isCodeRefused} onChange={form.changeCode} />
-          <Text aria-live="polite" variant="caption" color={form.error ? 'error' : 'textMuted'}>
-            {form.error ? getErrorText(form.error) : t('signIn.codeHint')}
-          </Text>
+          <FieldNote
+            error={form.error ? getErrorText(form.error) : undefined}
+            hint={t('signIn.codeHint')}
+          />
         </Stack>
       </Stack>
       <Stack gap="none">

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { TabHeader } from '../../components/molecules/ScreenHeader';
+import { NoContent } from '../../components/organisms/NoContent';
 import { Screen } from '../../components/templates/Screen';
 import { useCatalog } from '../../hooks/useStores';
 import { AreaList } from './components/AreaList';
 import { HeaderActions } from './components/HeaderActions';
-import { NoContent } from './components/NoContent';
+import { StudySkeleton } from './components/StudySkeleton';
 
 export function StudyScreen() {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export function StudyScreen() {
         <TabHeader title={t('common.tabs.Study')} trailing={hasContent && <HeaderActions />} />
       }
     >
-      {hasContent ? <AreaList /> : <NoContent />}
+      {hasContent ? <AreaList /> : <NoContent skeleton={<StudySkeleton />} />}
     </Screen>
   );
 }

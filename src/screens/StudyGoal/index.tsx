@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/atoms/Button';
 import { ListCard } from '../../components/atoms/Card';
-import { Chip } from '../../components/atoms/Chip';
-import { Row } from '../../components/atoms/Layout';
+import { Chip, ChipGroup } from '../../components/atoms/Chip';
 import { LinkButton } from '../../components/atoms/LinkButton';
 import { Text } from '../../components/atoms/Text';
 import { Notice } from '../../components/molecules/Notice';
@@ -51,7 +50,7 @@ export function StudyGoalScreen({ navigation }: ScreenProps<'StudyGoal'>) {
       />
 
       <SectionHeading title={t('studyGoal.dailyTime')} />
-      <Row role="radiogroup" isWrapping>
+      <ChipGroup role="radiogroup" aria-label={t('studyGoal.dailyTime')}>
         {DAILY_MINUTES_CHOICES.map((minutes) => (
           <Chip
             key={minutes}
@@ -60,7 +59,7 @@ export function StudyGoalScreen({ navigation }: ScreenProps<'StudyGoal'>) {
             onPress={() => setProfileField(settings, 'dailyMinutes', minutes)}
           />
         ))}
-      </Row>
+      </ChipGroup>
 
       {examFormats.length > 0 && (
         <>

@@ -1,49 +1,32 @@
-import PenLine from 'lucide-react-native/icons/pen-line';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../../../components/atoms/Card';
 import { Stack } from '../../../components/atoms/Layout';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { Text } from '../../../components/atoms/Text';
-import { EmptyState } from '../../../components/molecules/EmptyState';
 import { HeroCard } from '../../../components/molecules/HeroCard';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { SectionHeading } from '../../../components/molecules/SectionHeading';
+import { NoContent } from '../../../components/organisms/NoContent';
 import { Screen } from '../../../components/templates/Screen';
 import type { EssayPrompt } from '../../../domain/types';
-import { useContentDownload } from '../../../hooks/useContentDownload';
 import { useCatalog, useSummary } from '../../../hooks/useStores';
 import { DraftList } from '../components/DraftList';
 import { ResponseList } from '../components/ResponseList';
 import { useVisibleDrafts } from '../hooks/useEssayData';
 import { AssignmentRow } from './AssignmentRow';
 
-function NoAssignments() {
-  const { t } = useTranslation();
-  const { isFetching, refetch } = useContentDownload();
-  return (
-    <EmptyState
-      icon={PenLine}
-      title={t('essays.list.emptyTitle')}
-      message={t('essays.list.emptyMessage')}
-      action={{
-        label: t('common.retry'),
-        icon: RefreshCw,
-        isLoading: isFetching,
-        onPress: () => void refetch(),
-      }}
-    />
-  );
-}
-
 function Introduction({ scoredCount, promptCount }: { scoredCount: number; promptCount: number }) {
   const { t } = useTranslation();
   return (
     <HeroCard>
       <Stack gap="xs">
-        <Text variant="figure">{t('essays.list.headline')}</Text>
-        <Text color="textMuted">{t('essays.list.intro')}</Text>
+        <Text role="heading" variant="question">
+          {t('essays.list.headline')}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t('essays.list.intro')}
+        </Text>
       </Stack>
       <Stack gap="sm">
         <ProgressBar progress={scoredCount / promptCount} />
@@ -71,7 +54,7 @@ export function EssayListScreen() {
           promptCount={essayPrompts.length}
         />
       ) : (
-        <NoAssignments />
+        <NoContent />
       )}
       <DraftList drafts={drafts} />
       {hasPrompts && (

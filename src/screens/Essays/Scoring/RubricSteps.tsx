@@ -88,7 +88,10 @@ export function RubricSteps({ prompt, responseText, onSave }: RubricStepsProps) 
           <Badge
             size="large"
             tone="accent"
-            label={t('common.fraction', { part: scores[criterion], total: MAX_CRITERION_SCORE })}
+            label={t('essays.scoring.points', {
+              score: scores[criterion],
+              maxScore: MAX_CRITERION_SCORE,
+            })}
           />
         </Row>
         <Text color="textMuted">{t('essays.scoring.instruction')}</Text>

@@ -3,18 +3,16 @@ import Save from 'lucide-react-native/icons/save';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../components/atoms/Badge';
 import { Button } from '../../../components/atoms/Button';
 import { Card, ListCard } from '../../../components/atoms/Card';
-import { Row, Stack } from '../../../components/atoms/Layout';
-import { Text } from '../../../components/atoms/Text';
+import { AreaTitle } from '../../../components/molecules/AreaTitle';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { Paragraphs } from '../../../components/molecules/Paragraphs';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { SectionHeading } from '../../../components/molecules/SectionHeading';
 import { Screen } from '../../../components/templates/Screen';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { useCatalog, useSummary } from '../../../hooks/useStores';
+import { useSummary } from '../../../hooks/useStores';
 import type { ScreenProps } from '../../../navigation/types';
 import { DraftList } from '../components/DraftList';
 import { ResponseList } from '../components/ResponseList';
@@ -25,7 +23,6 @@ export function EssayStartScreen({ navigation, route }: ScreenProps<'EssayStart'
   const { t } = useTranslation();
   const { promptId } = route.params;
   const { essayDrafts, recorder } = useRuntime();
-  const { areasById } = useCatalog();
   const prompt = useOpenEssayPrompt(promptId);
   const drafts = useVisibleDrafts().filter((draft) => draft.promptId === promptId);
   const responses = useSummary().essays.filter((response) => response.promptId === promptId);
@@ -39,7 +36,6 @@ export function EssayStartScreen({ navigation, route }: ScreenProps<'EssayStart'
     navigation.navigate('EssayEditor', { draftId: draft.id });
   }
 
-  const area = areasById.get(prompt.areaId);
   const latestDraft = drafts.at(-1);
   const footer = latestDraft ? (
     <Button
@@ -59,16 +55,7 @@ export function EssayStartScreen({ navigation, route }: ScreenProps<'EssayStart'
 
   return (
     <Screen header={<ScreenHeader />} footer={footer}>
-      <Stack gap="xs">
-        {area && (
-          <Row>
-            <Badge label={area.shortName} />
-          </Row>
-        )}
-        <Text role="heading" variant="title">
-          {prompt.title}
-        </Text>
-      </Stack>
+      <AreaTitle areaId={prompt.areaId} title={prompt.title} />
       <DraftList drafts={drafts} />
       <ResponseList responses={responses} />
       <SectionHeading title={t('essays.assignment.task')} />

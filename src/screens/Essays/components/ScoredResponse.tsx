@@ -58,7 +58,7 @@ export function ScoredResponse({ response }: { response: EssayResponse }) {
       <Card>
         {CRITERIA.map((criterion) => (
           <Stack key={criterion} gap="xs">
-            <Row isSpread>
+            <Row isSpread isWrapping>
               <Text style={styles.criterion}>{t(`essays.criteria.${criterion}`)}</Text>
               <Text variant="label">
                 {t('common.fraction', { part: scores[criterion], total: MAX_CRITERION_SCORE })}

@@ -2,14 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Chip } from '../../../components/atoms/Chip';
-import { Row, Stack } from '../../../components/atoms/Layout';
+import { Chip, ChipGroup } from '../../../components/atoms/Chip';
+import { Stack } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
 import { Notice } from '../../../components/molecules/Notice';
 import { useCatalog } from '../../../hooks/useStores';
-import { spacing } from '../../../theme';
 
 interface AreaPickerProps {
   /** Null for every area. */
@@ -40,7 +38,7 @@ export function AreaPicker({ areaIds, onChange }: AreaPickerProps) {
       <Text role="heading" variant="heading">
         {t('exams.builder.areas')}
       </Text>
-      <Row gap="none" isWrapping style={styles.chips}>
+      <ChipGroup>
         <AreaChip
           label={t('common.allAreas')}
           isSelected={areaIds === null}
@@ -62,10 +60,8 @@ export function AreaPicker({ areaIds, onChange }: AreaPickerProps) {
             onPress={() => setIsExpanded(true)}
           />
         )}
-      </Row>
+      </ChipGroup>
       {areaIds?.length === 0 && <Notice tone="warning" message={t('exams.builder.noAreas')} />}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm, rowGap: 2 } });

@@ -7,8 +7,16 @@ import { TextInput, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row, Stack } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
+import { FieldNote } from '../../../components/molecules/FieldNote';
 import { type IntegerRange, parseInRange } from '../../../domain/exams/customExam';
-import { createStylesHook, radii, sizes, spacing, typography } from '../../../theme';
+import {
+  createStylesHook,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from '../../../theme';
 
 interface StepperRowProps {
   label: string;
@@ -57,7 +65,7 @@ export function StepperRow({ label, hint, text, range, onChangeText, children }:
             returnKeyType="done"
             selectTextOnFocus
             maxLength={String(range.max).length}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             value={text}
             onChangeText={onChangeText}
             style={[
@@ -74,11 +82,7 @@ export function StepperRow({ label, hint, text, range, onChangeText, children }:
           />
         </Row>
       </Row>
-      {!isValid && (
-        <Text aria-live="polite" variant="caption" color="error" align="right">
-          {t('exams.builder.outOfRange', { ...range })}
-        </Text>
-      )}
+      <FieldNote error={isValid ? undefined : t('exams.builder.outOfRange', { ...range })} />
       {children}
     </Stack>
   );

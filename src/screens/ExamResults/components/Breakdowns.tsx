@@ -37,8 +37,8 @@ function TallyRow({ name, tally, warning, details }: TallyRowProps) {
   const scorePct = toPercent(part, total);
   return (
     <Stack gap="xs" accessible role="group">
-      <Row isSpread>
-        <Row gap="none" isWrapping isFlexible style={styles.name}>
+      <Row isSpread isWrapping>
+        <Row gap="none" isWrapping style={styles.name}>
           <Text>{name}</Text>
           {warning !== undefined && <Badge tone="warning" label={warning} />}
         </Row>
@@ -121,4 +121,4 @@ export function AreaBreakdown({ session }: { session: ExamSession }) {
   );
 }
 
-const styles = StyleSheet.create({ name: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ name: { maxWidth: '100%', columnGap: spacing.sm } });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { FixedView } from '../../../components/atoms/FixedView';
 import { Row, Stack } from '../../../components/atoms/Layout';
 import { LinkButton } from '../../../components/atoms/LinkButton';
 import { Text } from '../../../components/atoms/Text';
@@ -30,18 +31,23 @@ export function EssayPage({ prompt }: { prompt: EssayPrompt }) {
   const [tabName, setTabName] = useState<(typeof TAB_NAMES)[number]>('assignment');
   return (
     <>
-      <Row gap="md" style={styles.tabs}>
-        <Stack isFlexible>
-          <SegmentedControl
-            choices={TAB_NAMES.map((name) => ({ value: name, label: t(`essays.editor.${name}`) }))}
-            value={tabName}
-            onChange={setTabName}
-          />
-        </Stack>
-        {isKeyboardVisible && (
-          <LinkButton label={t('common.done')} onPress={() => Keyboard.dismiss()} />
-        )}
-      </Row>
+      <FixedView style={styles.tabs}>
+        <Row gap="md">
+          <Stack isFlexible>
+            <SegmentedControl
+              choices={TAB_NAMES.map((name) => ({
+                value: name,
+                label: t(`essays.editor.${name}`),
+              }))}
+              value={tabName}
+              onChange={setTabName}
+            />
+          </Stack>
+          {isKeyboardVisible && (
+            <LinkButton label={t('common.done')} onPress={() => Keyboard.dismiss()} />
+          )}
+        </Row>
+      </FixedView>
       {/* Hidden rather than unmounted, so that it keeps its scroll position. */}
       <PageScrollView style={tabName !== 'assignment' && styles.hidden}>
         <Text role="heading" variant="question">

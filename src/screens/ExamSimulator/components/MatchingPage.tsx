@@ -3,10 +3,11 @@ import Flag from 'lucide-react-native/icons/flag';
 import Link from 'lucide-react-native/icons/link-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Badge } from '../../../components/atoms/Badge';
-import { Chip } from '../../../components/atoms/Chip';
+import { Chip, ChipGroup } from '../../../components/atoms/Chip';
+import { FixedView } from '../../../components/atoms/FixedView';
 import { Row } from '../../../components/atoms/Layout';
 import { TapGuard } from '../../../components/atoms/TapGuard';
 import { Text } from '../../../components/atoms/Text';
@@ -82,13 +83,7 @@ export function MatchingPage({ terms, sheet }: MatchingPageProps) {
       <Text role="heading" variant="question">
         {t('exams.matching.instruction')}
       </Text>
-      <Row
-        role="radiogroup"
-        aria-label={t('exams.matching.terms')}
-        gap="none"
-        isWrapping
-        style={styles.terms}
-      >
+      <ChipGroup role="radiogroup" aria-label={t('exams.matching.terms')}>
         {terms.map((term) => (
           <Chip
             key={term.index}
@@ -98,12 +93,12 @@ export function MatchingPage({ terms, sheet }: MatchingPageProps) {
             onPress={() => setActiveTerm(term)}
           />
         ))}
-      </Row>
-      <View style={styles.activeTerm}>
+      </ChipGroup>
+      <FixedView style={styles.activeTerm}>
         <Text testID="active-term" variant="label" color="info">
           {t('exams.matching.activeTerm', { term: activeTerm.question.prompt })}
         </Text>
-      </View>
+      </FixedView>
       {/* A double tap must not pass the definition on to the next term. */}
       <TapGuard key={activeTerm.index} role="radiogroup" style={styles.definitions}>
         {activeTerm.question.options.map(renderDefinition)}
@@ -113,7 +108,6 @@ export function MatchingPage({ terms, sheet }: MatchingPageProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  terms: { columnGap: spacing.sm },
   definitions: { gap: spacing.sm },
   activeTerm: {
     padding: spacing.md,

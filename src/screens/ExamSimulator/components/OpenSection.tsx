@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { Row } from '../../../components/atoms/Layout';
+import { LeaveGuard } from '../../../components/organisms/LeaveGuard';
 import { type AnswerSheet, countMarks, EMPTY_SHEET } from '../../../domain/exams/answerSheet';
 import {
   type ExamPage,
@@ -16,7 +17,6 @@ import { useRunningExam } from '../../../hooks/useExams';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { ChoicePage } from './ChoicePage';
 import { EssayPage } from './EssayPage';
-import { LeaveGuard } from './LeaveGuard';
 import { MatchingPage } from './MatchingPage';
 import { PageControls } from './PageControls';
 import { QuestionGrid } from './QuestionGrid';
@@ -110,7 +110,14 @@ export function OpenSection({ paper, sectionIndex }: { paper: ExamPaper; section
         )}
       </SimulatorFrame>
       <LeaveGuard
-        isTimed={section?.timeLimitMin !== undefined}
+        isActive
+        isSaved
+        title={t('exams.simulator.leaveTitle')}
+        message={t(
+          `exams.simulator.${section?.timeLimitMin === undefined ? 'leaveMessage' : 'leaveTimedMessage'}`,
+        )}
+        leaveLabel={t('exams.simulator.leave')}
+        stayLabel={t('exams.simulator.keepWorking')}
         onBack={isGridOpen ? closeGrid : undefined}
       />
       {isSubmitOpen && (

@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '../../../components/atoms/Badge';
 import { Icon } from '../../../components/atoms/Icon';
@@ -20,16 +20,27 @@ interface QuestionGridProps {
   onOpenPage: (pageIndex: number) => void;
 }
 
+const NUMBER_WIDTH = 32;
+
 interface CellProps {
   text: string;
   name: string;
   isAnswered: boolean;
   isFlagged?: boolean;
   isCurrent: boolean;
+  minWidth: number;
   onPress: () => void;
 }
 
-function Cell({ text, name, isAnswered, isFlagged, isCurrent, onPress }: CellProps) {
+/** The width at which the columns fill the content column, each wide enough for three digits. */
+function getCellWidth(windowWidth: number, fontScale: number): number {
+  const rowWidth = Math.min(windowWidth, sizes.maxContentWidth) - 2 * sizes.gutter + spacing.sm;
+  const minWidth = 2 * spacing.sm + NUMBER_WIDTH * Math.max(fontScale, 1);
+  const columnCount = Math.floor(rowWidth / (minWidth + spacing.sm));
+  return Math.floor(rowWidth / columnCount) - spacing.sm;
+}
+
+function Cell({ text, name, isAnswered, isFlagged, isCurrent, minWidth, onPress }: CellProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = [
@@ -41,7 +52,12 @@ function Cell({ text, name, isAnswered, isFlagged, isCurrent, onPress }: CellPro
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.cell, isAnswered && styles.answered, isCurrent && styles.current]}
+      style={[
+        styles.cell,
+        { minWidth },
+        isAnswered && styles.answered,
+        isCurrent && styles.current,
+      ]}
     >
       <Text variant="label" color={isAnswered ? 'surface' : 'text'} isTabular>
         {text}
@@ -59,10 +75,13 @@ export function QuestionGrid({ pages, sheet, onOpenPage }: QuestionGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isEssayWritten = useRunningExam(hasEssayText) ?? false;
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = getCellWidth(width, fontScale);
   const marks = countMarks(sheet, pages.flatMap(listPageQuestions));
 
   function renderCells(page: ExamPage, pageIndex: number) {
     const shared = {
+      minWidth: cellWidth,
       isCurrent: pageIndex === sheet.pageIndex,
       onPress: () => onOpenPage(pageIndex),
     };
@@ -104,7 +123,6 @@ export function QuestionGrid({ pages, sheet, onOpenPage }: QuestionGridProps) {
 const useStyles = createStylesHook((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
   cell: {
-    minWidth: sizes.touchTarget + 7,
     minHeight: sizes.touchTarget + spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',

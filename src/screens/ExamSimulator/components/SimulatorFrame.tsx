@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FixedView } from '../../../components/atoms/FixedView';
 import { TapGuard } from '../../../components/atoms/TapGuard';
 import { Screen } from '../../../components/templates/Screen';
 import {
@@ -43,7 +43,9 @@ export function SimulatorFrame({
         <PaletteContext value={paletteName}>
           <TapGuard key={contentKey} style={styles.body}>
             {children}
-            {!isKeyboardVisible && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+            {!isKeyboardVisible && (
+              <FixedView style={[styles.footer, { paddingBottom }]}>{footer}</FixedView>
+            )}
           </TapGuard>
         </PaletteContext>
       </Screen>

@@ -42,11 +42,11 @@ export function SimulatorHeader({ title, subtitle }: { title: string; subtitle?:
           onPress={() => navigation.goBack()}
         />
         <Stack gap="none" isFlexible>
-          <Text role="heading" aria-live="polite" variant="heading" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" aria-live="polite" variant="heading">
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
               {subtitle}
             </Text>
           )}

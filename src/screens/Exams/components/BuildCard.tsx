@@ -23,7 +23,9 @@ export function BuildCard() {
           {t('exams.home.title')}
         </Text>
         <Text variant="caption" color="textMuted">
-          {t('exams.home.message')}
+          {buildsLeft === 0
+            ? t('exams.home.noBuildsLeft', { limit: FREE_BUILD_LIMIT })
+            : t('exams.home.message')}
         </Text>
       </Stack>
       <Button

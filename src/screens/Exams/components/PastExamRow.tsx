@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../../components/atoms/Badge';
-import { useCardStyles } from '../../../components/atoms/Card';
 import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
@@ -12,6 +11,7 @@ import { getElapsedSeconds, PRACTICE_TARGET_PCT } from '../../../domain/exams/re
 import type { ExamSummary } from '../../../domain/progressRecords';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDurationText, useExamTitle } from '../../../hooks/useExams';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatShortDate, joinDetails } from '../../../i18n/format';
 import { radii, spacing, tones, useColors } from '../../../theme';
 
@@ -31,7 +31,7 @@ function ScoreTile({ scorePct }: { scorePct: number }) {
 export function PastExamRow({ exam }: { exam: ExamSummary }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const cardStyles = useCardStyles();
+  const isNarrow = useIsNarrow();
   const getExamTitle = useExamTitle();
   const getDurationText = useDurationText();
   const details = joinDetails(
@@ -43,10 +43,10 @@ export function PastExamRow({ exam }: { exam: ExamSummary }) {
   return (
     <Touchable
       onPress={() => navigation.navigate('ExamResults', { examId: exam.id })}
-      style={[cardStyles.surface, styles.row]}
+      style={[styles.row, isNarrow && styles.stacked]}
     >
       <ScoreTile scorePct={exam.scorePct} />
-      <Stack gap="none" isFlexible>
+      <Stack gap="none" isFlexible={!isNarrow}>
         <Row gap="none" isWrapping style={styles.title}>
           <Text variant="label">{getExamTitle(exam)}</Text>
           {exam.state === 'expired' && <Badge tone="warning" label={t('exams.expired')} />}
@@ -55,7 +55,7 @@ export function PastExamRow({ exam }: { exam: ExamSummary }) {
           {details}
         </Text>
       </Stack>
-      <Icon icon={ChevronRight} color="textMuted" />
+      {!isNarrow && <Icon icon={ChevronRight} color="textMuted" />}
     </Touchable>
   );
 }
@@ -65,11 +65,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   title: { columnGap: spacing.sm },
   score: {
+    alignSelf: 'flex-start',
     minWidth: 52,
     minHeight: 44,
     alignItems: 'center',

@@ -31,7 +31,7 @@ export function Benefits() {
       {benefits.map(({ icon, name }) => {
         const key = name === 'items' && items.length === 0 ? 'uncountedItems' : name;
         return (
-          <Row key={name} gap="md">
+          <Row key={name} gap="md" style={styles.benefit}>
             <View style={styles.tile}>
               <Icon icon={icon} color="accent" />
             </View>
@@ -51,5 +51,6 @@ export function Benefits() {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  benefit: { alignItems: 'flex-start' },
   tile: { padding: 10, borderRadius: radii.tile, backgroundColor: colors.heroSurface },
 }));

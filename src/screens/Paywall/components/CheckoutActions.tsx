@@ -3,13 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { Notice } from '../../../components/molecules/Notice';
 import { BILLING_OUTCOME_TONES } from '../../../config/billingOutcomes';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import type { Checkout } from '../hooks/useCheckout';
@@ -21,9 +20,7 @@ export function CheckoutNotice({ checkout }: { checkout: Checkout }) {
   const isOffline = useIsOffline();
   const outcome = checkout.outcome ?? checkout.priceFailure;
 
-  useEffect(() => {
-    if (outcome) AccessibilityInfo.announceForAccessibility(t(`paywall.outcomes.${outcome}`));
-  }, [outcome, t]);
+  useAnnouncement(outcome && t(`paywall.outcomes.${outcome}`));
 
   if (isOffline && (outcome === undefined || outcome === 'unreachable')) {
     return <Notice tone="warning" icon={WifiOff} message={t('paywall.offline')} />;

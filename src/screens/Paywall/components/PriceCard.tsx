@@ -14,7 +14,7 @@ export function PriceCard({ price }: { price: string | undefined }) {
   return (
     <Card style={styles.card}>
       <Row isSpread isWrapping>
-        <Stack gap="none">
+        <Stack gap="none" style={styles.product}>
           <Text variant="heading">{t('paywall.product')}</Text>
           <Text variant="caption" color="textMuted">
             {t('paywall.productHint')}
@@ -33,5 +33,6 @@ export function PriceCard({ price }: { price: string | undefined }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  product: { maxWidth: '100%' },
   card: { borderWidth: 2, borderColor: colors.accent },
 }));

@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Layout';
@@ -9,15 +9,31 @@ import { Explanation } from '../../../components/molecules/Explanation';
 import { ExhibitImage } from '../../../components/organisms/ExhibitImage';
 import type { Item } from '../../../domain/types';
 import { useAnswerText } from '../../../hooks/useAnswerText';
-import { spacing } from '../../../theme';
+import { estimateWordWidth, sizes, spacing, type TextVariant, typography } from '../../../theme';
+
+/** The window width that the gutters and the card's padding take from a line of text. */
+const LINE_INSET = 2 * (sizes.gutter + spacing.xl);
+const MAX_DISPLAY_LENGTH = 20;
+
+/** The largest style in which no word of `term` exceeds `lineWidth`. */
+function getTermVariant(term: string, lineWidth: number): TextVariant {
+  const variants: TextVariant[] =
+    term.length > MAX_DISPLAY_LENGTH ? ['title'] : ['display', 'title'];
+  return (
+    variants.find(
+      (variant) => estimateWordWidth(term, typography[variant].fontSize) <= lineWidth,
+    ) ?? 'figure'
+  );
+}
 
 function Front({ item }: { item: Item }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   if (item.kind === 'term') {
     return (
       <Text
         testID="card-front"
-        variant={item.prompt.length > 20 ? 'title' : 'display'}
+        variant={getTermVariant(item.prompt, width - LINE_INSET)}
         align="center"
       >
         {item.prompt}
@@ -76,7 +92,7 @@ export function CardFace({ item, side, onFlip }: CardFaceProps) {
         </Stack>
         <Row gap="xs" style={styles.hint}>
           {side === 'front' && <Icon icon={RefreshCw} color="textMuted" size={14} />}
-          <Text variant="caption" color="textMuted" align="center">
+          <Text variant="caption" color="textMuted" align="center" style={styles.hintText}>
             {t(side === 'front' ? 'practice.flashcards.flip' : 'practice.flashcards.swipeHint')}
           </Text>
         </Row>
@@ -89,5 +105,6 @@ const styles = StyleSheet.create({
   scroll: { flexGrow: 1 },
   face: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl },
   content: { flexGrow: 1, justifyContent: 'center' },
+  hintText: { flexShrink: 1 },
   hint: { justifyContent: 'center' },
 });

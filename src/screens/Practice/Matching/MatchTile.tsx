@@ -13,7 +13,14 @@ import Animated, {
 import { Icon } from '../../../components/atoms/Icon';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { type ColorName, radii, spacing, useColors } from '../../../theme';
+import {
+  type ColorName,
+  estimateWordWidth,
+  radii,
+  spacing,
+  typography,
+  useColors,
+} from '../../../theme';
 
 const STATE_COLORS = {
   idle: { surface: 'surface', border: 'border', text: 'text' },
@@ -25,6 +32,7 @@ const STATE_COLORS = {
 export type TileState = keyof typeof STATE_COLORS;
 export type Column = 'term' | 'definition';
 
+const TILE_PADDING = 10;
 const SHAKE_OFFSETS = [-7, 7, -4, 0];
 /** On a narrower window a long term fits its column only at the smaller size. */
 const COMPACT_BELOW_WIDTH = 360;
@@ -32,14 +40,19 @@ const COMPACT_BELOW_WIDTH = 360;
 interface MatchTileProps {
   column: Column;
   text: string;
+  /** All terms of the board. The term column widens to fit the longest word among them. */
+  termText: string;
   state: TileState;
   onPress: () => void;
 }
 
-export function MatchTile({ column, text, state, onPress }: MatchTileProps) {
+export function MatchTile({ column, text, termText, state, onPress }: MatchTileProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const isCompact = useWindowDimensions().width < COMPACT_BELOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const variant = width < COMPACT_BELOW_WIDTH ? 'caption' : 'label';
+  const wordWidth = estimateWordWidth(termText, typography[variant].fontSize * fontScale);
+  const minWidth = Math.min(wordWidth + 2 * TILE_PADDING, width / 2);
   const offsetX = useSharedValue(0);
   const { surface, border, text: textColor } = STATE_COLORS[state];
   const isTerm = column === 'term';
@@ -53,7 +66,7 @@ export function MatchTile({ column, text, state, onPress }: MatchTileProps) {
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
   return (
-    <Animated.View style={[styles[column], shakeStyle]}>
+    <Animated.View style={[styles[column], isTerm && { minWidth }, shakeStyle]}>
       <Touchable
         testID={`${column}-tile`}
         role="checkbox"
@@ -64,7 +77,7 @@ export function MatchTile({ column, text, state, onPress }: MatchTileProps) {
         style={[styles.tile, { backgroundColor: colors[surface], borderColor: colors[border] }]}
       >
         <Text
-          variant={isCompact ? 'caption' : 'label'}
+          variant={variant}
           weight={isTerm ? 'semibold' : 'regular'}
           align={isTerm ? 'center' : undefined}
           color={textColor}
@@ -92,7 +105,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm + 2,
+    paddingHorizontal: TILE_PADDING,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.control,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../../components/atoms/Badge';
 import { Row } from '../../../components/atoms/Layout';
@@ -9,6 +9,7 @@ import { Text } from '../../../components/atoms/Text';
 import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { Screen } from '../../../components/templates/Screen';
 import type { Item } from '../../../domain/types';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatClock } from '../../../i18n/format';
 import { spacing } from '../../../theme';
 import type { RoundProps } from '../types';
@@ -16,12 +17,10 @@ import { type Column, MatchTile } from './MatchTile';
 import { getElapsedSeconds, Stopwatch } from './Stopwatch';
 import { useMatchingGame } from './useMatchingGame';
 
-/** Below this width, in points of unscaled text, two columns would split words. */
-const MIN_TWO_COLUMN_WIDTH = 260;
-
 export function MatchingRound({ items, onFinish }: RoundProps) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const termText = items.map(({ prompt }) => prompt).join(' ');
   const [startedAt] = useState(() => performance.now());
   const { board, selectTile, getTileState } = useMatchingGame(items, (finalBoard) =>
     onFinish({
@@ -39,23 +38,23 @@ export function MatchingRound({ items, onFinish }: RoundProps) {
       key={`${column}-${item.id}`}
       column={column}
       text={column === 'term' ? item.prompt : item.answer}
+      termText={termText}
       state={getTileState(column, item)}
       onPress={() => selectTile(column, item)}
     />
   );
   const termTiles = board.terms.map((item) => renderTile('term', item));
   const definitionTiles = board.definitions.map((item) => renderTile('definition', item));
-  const rows =
-    width / fontScale >= MIN_TWO_COLUMN_WIDTH
-      ? termTiles.map((tile, index) => [tile, definitionTiles[index]])
-      : [...termTiles, ...definitionTiles];
+  const rows = isNarrow
+    ? [...termTiles, ...definitionTiles]
+    : termTiles.map((tile, index) => [tile, definitionTiles[index]]);
 
   const header = (
     <>
       <ScreenHeader title={t('setDetail.modes.match.title')} leaveAction="close" />
-      <Row isSpread isWrapping>
+      <Row isSpread>
         <Stopwatch startedAt={startedAt} />
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" align="center" style={styles.count}>
           {t('practice.matching.matched', { part: board.matchedTerms.length, total: items.length })}
         </Text>
         <Badge
@@ -81,6 +80,7 @@ export function MatchingRound({ items, onFinish }: RoundProps) {
 }
 
 const styles = StyleSheet.create({
+  count: { flex: 1 },
   board: { flexGrow: 1, gap: spacing.sm + 2 },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm + 2 },
 });

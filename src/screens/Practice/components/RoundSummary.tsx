@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { ListCard } from '../../../components/atoms/Card';
-import { IconTile } from '../../../components/atoms/IconTile';
 import { Row } from '../../../components/atoms/Layout';
+import { RowTile } from '../../../components/atoms/RowTile';
 import { TapGuard } from '../../../components/atoms/TapGuard';
 import { Text } from '../../../components/atoms/Text';
 import { FigureRow } from '../../../components/molecules/FigureRow';
@@ -89,7 +89,7 @@ export function RoundSummary({
       >
         <HeroCard>
           <Row gap="md">
-            <IconTile icon={VERDICT_ICONS[verdict]} tone="brand" size={48} />
+            <RowTile icon={VERDICT_ICONS[verdict]} tone="brand" size={48} />
             <Text role="heading" variant="figure" style={styles.fill}>
               {t(`practice.summary.${verdict}`)}
             </Text>

@@ -45,8 +45,8 @@ export function AreaBar({ area, mastery, isWeak, width, onPress }: AreaBarProps)
       onPress={onPress}
       style={styles.row}
     >
-      <Row>
-        <Row isFlexible isWrapping>
+      <Row isSpread isWrapping>
+        <Row isWrapping style={styles.name}>
           <Text weight="medium">{area.shortName}</Text>
           {isWeak && <Badge label={t('progress.areas.weak')} tone="warning" />}
         </Row>
@@ -63,4 +63,7 @@ export function AreaBar({ area, mastery, isWeak, width, onPress }: AreaBarProps)
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: spacing.xs + 2, paddingVertical: spacing.xs + 2 } });
+const styles = StyleSheet.create({
+  name: { maxWidth: '100%' },
+  row: { gap: spacing.xs + 2, paddingVertical: spacing.xs + 2 },
+});

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../../../components/atoms/Chip';
-import { Row, Stack } from '../../../components/atoms/Layout';
+import { Chip, ChipGroup } from '../../../components/atoms/Chip';
+import { Stack } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
+import { FieldNote } from '../../../components/molecules/FieldNote';
 import { ITEM_REASONS, type ReportForm } from '../../../domain/support/reportForm';
 
 interface ReasonPickerProps {
@@ -16,7 +17,7 @@ export function ReasonPicker({ value, error, onChange }: ReasonPickerProps) {
   return (
     <Stack gap="xs">
       <Text variant="label">{t('report.reasonLabel')}</Text>
-      <Row isWrapping gap="xs" role="radiogroup" aria-label={t('report.reasonLabel')}>
+      <ChipGroup role="radiogroup" aria-label={t('report.reasonLabel')}>
         {ITEM_REASONS.map((reason) => (
           <Chip
             key={reason}
@@ -25,12 +26,8 @@ export function ReasonPicker({ value, error, onChange }: ReasonPickerProps) {
             onPress={() => onChange(reason)}
           />
         ))}
-      </Row>
-      {error !== undefined && (
-        <Text aria-live="polite" variant="caption" color="error">
-          {error}
-        </Text>
-      )}
+      </ChipGroup>
+      <FieldNote error={error} />
     </Stack>
   );
 }

@@ -1,22 +1,19 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../../components/atoms/Button';
 import { TapGuard } from '../../../components/atoms/TapGuard';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Screen } from '../../../components/templates/Screen';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 export function ReportReceipt({ outcome }: { outcome: 'sent' | 'queued' | 'rateLimited' }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const title = t(`report.outcomes.${outcome}.title`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <Screen
       footer={

@@ -64,7 +64,7 @@ export const ResultCard = memo(function ResultCard({ item }: { item: Item }) {
       <Text variant="label" weight={item.kind === 'term' ? 'semibold' : 'medium'} numberOfLines={3}>
         {item.prompt}
       </Text>
-      <Row>
+      <Row isSpread isWrapping>
         {source}
         <Badge icon={Lock} tone="warning" label={t('common.premium')} />
       </Row>
@@ -73,7 +73,7 @@ export const ResultCard = memo(function ResultCard({ item }: { item: Item }) {
 });
 
 const styles = StyleSheet.create({
-  source: { flex: 1 },
+  source: { flexGrow: 1, flexShrink: 1 },
   setLink: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   locked: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

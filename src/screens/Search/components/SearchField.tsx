@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/atoms/IconButton';
 import { MAX_QUERY_LENGTH } from '../../../domain/insights/search';
 import {
   createStylesHook,
+  MAX_FIXED_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -49,7 +50,7 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
         value={query}
         onChangeText={onChange}
         style={styles.input}

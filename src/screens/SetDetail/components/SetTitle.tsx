@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../components/atoms/Badge';
-import { Row, Stack } from '../../../components/atoms/Layout';
-import { Text } from '../../../components/atoms/Text';
+import { AreaTitle } from '../../../components/molecules/AreaTitle';
 import { getSetItems } from '../../../domain/catalog';
 import { countDaysBetween, toLocalDate } from '../../../domain/dates';
 import type { StudySet } from '../../../domain/types';
@@ -20,7 +18,6 @@ export function SetTitle({
   const { t } = useTranslation();
   const catalog = useCatalog();
   const today = useToday();
-  const area = catalog.areasById.get(set.areaId);
   const items = getSetItems(catalog, set.id);
   const termCount = items.filter((item) => item.kind === 'term').length;
 
@@ -34,22 +31,14 @@ export function SetTitle({
   }
 
   return (
-    <Stack gap="xs">
-      {area && (
-        <Row>
-          <Badge label={area.shortName} />
-        </Row>
+    <AreaTitle
+      areaId={set.areaId}
+      title={set.title}
+      details={joinDetails(
+        t('common.terms', { count: termCount }),
+        t('common.questions', { count: items.length - termCount }),
+        describeLastStudied(),
       )}
-      <Text role="heading" variant="title">
-        {set.title}
-      </Text>
-      <Text variant="caption" color="textMuted">
-        {joinDetails(
-          t('common.terms', { count: termCount }),
-          t('common.questions', { count: items.length - termCount }),
-          describeLastStudied(),
-        )}
-      </Text>
-    </Stack>
+    />
   );
 }

@@ -30,7 +30,7 @@ export function AccountCard() {
         icon={RefreshCw}
         tone="warning"
         title={t('settings.restore')}
-        subtitle={isRestoring ? t('settings.restoring') : undefined}
+        subtitle={t(isRestoring ? 'settings.restoring' : 'settings.restoreHint')}
         trailing={null}
         onPress={isRestoring ? undefined : restorePurchase}
       />

@@ -5,12 +5,13 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconTile } from '../../../components/atoms/IconTile';
 import { Row, Stack } from '../../../components/atoms/Layout';
+import { RowTile } from '../../../components/atoms/RowTile';
 import { Text } from '../../../components/atoms/Text';
 import { Notice } from '../../../components/molecules/Notice';
 import { Dialog } from '../../../components/organisms/Dialog';
 import { useAccountErrorText } from '../../../hooks/useAccountErrorText';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
 interface RemovalDialogProps {
   title: string;
@@ -27,7 +28,7 @@ function Consequence({ kind, text }: { kind: 'removed' | 'kept'; text: string })
   const isKept = kind === 'kept';
   return (
     <Row gap="md" style={styles.consequence}>
-      <IconTile icon={isKept ? Check : X} tone={isKept ? 'success' : 'error'} size={32} />
+      <RowTile icon={isKept ? Check : X} tone={isKept ? 'success' : 'error'} size={32} />
       <Stack gap="none" isFlexible>
         <Text variant="label">{t(`settings.${kind}`)}</Text>
         <Text color="textMuted">{text}</Text>
@@ -42,6 +43,8 @@ export function RemovalDialog(props: RemovalDialogProps) {
   const { t } = useTranslation();
   const getErrorText = useAccountErrorText();
   const { mutate, isPending, error } = useMutation({ mutationFn: onConfirm, onSuccess: onClose });
+  const errorText = error ? getErrorText(error) : undefined;
+  useAnnouncement(errorText);
   return (
     <Dialog
       title={title}
@@ -51,10 +54,10 @@ export function RemovalDialog(props: RemovalDialogProps) {
       ]}
       onDismiss={() => !isPending && onClose()}
     >
+      {errorText !== undefined && <Notice tone="error" icon={TriangleAlert} message={errorText} />}
       <Consequence kind="removed" text={removedText} />
       <Consequence kind="kept" text={keptText} />
       {note !== undefined && <Notice message={note} />}
-      {error && <Notice tone="error" icon={TriangleAlert} message={getErrorText(error)} />}
     </Dialog>
   );
 }

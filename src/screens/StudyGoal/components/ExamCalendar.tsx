@@ -1,4 +1,5 @@
 import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -112,7 +113,15 @@ export function ExamCalendar(props: ExamCalendarProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.sm, gap: spacing.xs },
+  card: {
+    // On the narrowest phone the card extends into the gutters, so that no two days overlap.
+    minWidth: daysInWeek * sizes.touchTarget + 2,
+    width: '100%',
+    alignSelf: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    gap: spacing.xs,
+  },
   calendar: { paddingLeft: 0, paddingRight: 0 },
   weekday: { flex: 1 },
   day: {

@@ -1,16 +1,16 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/molecules/EmptyState';
-import { getDownloadFailure, useContentDownload } from '../../../hooks/useContentDownload';
-import { StudySkeleton } from './StudySkeleton';
+import { getDownloadFailure, useContentDownload } from '../../hooks/useContentDownload';
+import { EmptyState } from '../molecules/EmptyState';
 
-/** Study before the first download has succeeded. */
-export function NoContent() {
+/** Replaces a screen's content until a download succeeds. `skeleton` shows during the first try. */
+export function NoContent({ skeleton }: { skeleton?: ReactNode }) {
   const { t } = useTranslation();
   const { isFetching, isFetched, error, refetch } = useContentDownload();
-  if (isFetching && !isFetched) return <StudySkeleton />;
+  if (skeleton && isFetching && !isFetched) return skeleton;
   const failure = error ? getDownloadFailure(error) : 'connection';
   return (
     <EmptyState

@@ -1,0 +1,22 @@
+import { getMaxFontScale } from './fontScale';
+
+test('body text scales to 200%', () => {
+  expect(getMaxFontScale('A short answer', 15, 216)).toBe(2);
+});
+
+test('a title scales to 140%', () => {
+  expect(getMaxFontScale('Study', 28, 216)).toBe(1.4);
+});
+
+test('a long word lowers the limit only on a narrow line', () => {
+  expect(getMaxFontScale('Negligent misrepresentation', 15, 216)).toBeCloseTo(1.46);
+  expect(getMaxFontScale('Negligent misrepresentation', 15, 536)).toBe(2);
+});
+
+test('a word that cannot fit still scales to 20 points', () => {
+  expect(getMaxFontScale('x'.repeat(100), 16, 216)).toBe(1.25);
+});
+
+test('the limit is never below 1', () => {
+  expect(getMaxFontScale('x'.repeat(100), 28, 216)).toBe(1);
+});
