@@ -6,7 +6,7 @@ import {
   signInFromSettings,
   submitEmail,
 } from '../support/account';
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import {
   chooseOption,
   fetchContent,

@@ -10,18 +10,20 @@ import {
   createRealisticHistory,
   writeDeviceData,
 } from '../support/deviceData';
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import { startAsGuest } from '../support/learner';
+import { listLayoutFindings } from './layoutAudit';
 
 const ANIMATION_MS = 500;
 
-/** Saves screenshots/<project>/<name>.png, and fails the test on a serious accessibility finding. */
+/** Saves screenshots/<project>/<name>.png, and fails the test on a layout or serious axe finding. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(ANIMATION_MS);
   const projectName = test.info().project.name;
   await page.screenshot({
     path: path.join(PROJECT_ROOT, 'screenshots', projectName, `${name}.png`),
   });
+  expect.soft(await listLayoutFindings(page), `layout findings on ${name}`).toEqual([]);
   if (!projectName.startsWith('phone')) return;
   const { violations } = await new AxeBuilder({ page }).analyze();
   const findings = violations

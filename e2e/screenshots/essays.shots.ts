@@ -5,7 +5,7 @@ import {
   scoreResponse,
   writeResponse,
 } from '../support/essays';
-import { test } from '../support/fixtures';
+import { test } from './fixtures';
 import { getButton, startAsGuest } from '../support/learner';
 import { captureScreen } from './capture';
 

@@ -15,7 +15,7 @@ import {
   startNextSection,
   submitExam,
 } from '../support/exams';
-import { test } from '../support/fixtures';
+import { test } from './fixtures';
 import { fetchContent, getButton, openTab, startAsGuest } from '../support/learner';
 import { captureScreen, startWithProgress } from './capture';
 

@@ -1,6 +1,6 @@
 import { createSeededRandom } from '../../dev/testing/seededRandom';
 import { createRealisticHistory } from '../support/deviceData';
-import { expect, test } from '../support/fixtures';
+import { expect, test } from './fixtures';
 import {
   answerQuestions,
   createAttempts,
@@ -17,7 +17,7 @@ test('the plan through a day', async ({ page, stack }) => {
   const items = listFreeItems(await fetchContent(stack.apiUrl)).filter(
     (_, index) => index % 25 === 0,
   );
-  const history = createAttempts(items, 2, (_, index) => index % 3 > 0);
+  const history = createAttempts(items, 14, (_, index) => index % 3 > 0);
   await startWithHistory(page, history, { examDate: getDateIn(146), dailyMinutes: 10 });
   await captureScreen(page, 'plan-not-started');
   const plannedCount = await getPlannedCount(page);

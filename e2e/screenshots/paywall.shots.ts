@@ -1,4 +1,4 @@
-import { test } from '../support/fixtures';
+import { test } from './fixtures';
 import { getButton, openTab, startAsGuest } from '../support/learner';
 import { buyPremium, openPaywall, scriptFakeStore } from '../support/premium';
 import { captureScreen } from './capture';

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import baseConfig from '../../playwright.config';
+import type { ScreenshotOptions } from './fixtures';
 
 const VIEWPORTS = {
   small: { width: 320, height: 568 },
@@ -8,16 +9,19 @@ const VIEWPORTS = {
 };
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 
-export default defineConfig({
+export default defineConfig<ScreenshotOptions>({
   ...baseConfig,
   testDir: '.',
   testMatch: '*.shots.ts',
   globalSetup: '../support/globalSetup.ts',
   timeout: 240_000,
-  projects: Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
-    COLOR_SCHEMES.map((colorScheme) => ({
-      name: `${size}-${colorScheme}`,
-      use: { viewport, colorScheme },
-    })),
-  ),
+  projects: [
+    ...Object.entries(VIEWPORTS).flatMap(([size, viewport]) =>
+      COLOR_SCHEMES.map((colorScheme) => ({
+        name: `${size}-${colorScheme}`,
+        use: { viewport, colorScheme },
+      })),
+    ),
+    { name: 'large-text', use: { viewport: VIEWPORTS.small, fontScale: 2 } },
+  ],
 });

@@ -1,5 +1,5 @@
 import { getExhibitButton, practiceHardItems, seedHardExhibitItem } from '../support/exhibits';
-import { test } from '../support/fixtures';
+import { test } from './fixtures';
 import { getButton, openTab, startAsGuest } from '../support/learner';
 import { captureScreen } from './capture';
 

@@ -42,7 +42,8 @@ export async function findSetRow(page: Page, title: string): Promise<Locator> {
 }
 
 export async function openSet(page: Page, title = FREE_SET.title): Promise<void> {
-  await (await findSetRow(page, title)).click();
+  // The list can unmount the row again while it measures the rows above it.
+  await expect(async () => (await findSetRow(page, title)).click({ timeout: 3000 })).toPass();
 }
 
 export async function startMode(page: Page, modeTitle: string): Promise<void> {
