@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { uuidv7 } from 'uuidv7';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -39,7 +39,7 @@ export async function loadEssayDraftStore(database: Database): Promise<EssayDraf
     ...store,
     findDraft,
     createDraft(fields) {
-      const draft = { ...fields, id: randomUUID(), text: '', elapsedMs: 0 };
+      const draft = { ...fields, id: uuidv7(), text: '', elapsedMs: 0 };
       database.write(getDraftKey(draft.id), draft);
       index.setState(({ ids }) => ({ ids: [...ids, draft.id] }));
       store.setState(({ drafts }) => ({ drafts: [...drafts, draft] }));

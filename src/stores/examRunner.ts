@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { uuidv7 } from 'uuidv7';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -75,7 +75,7 @@ export class ExamRunner {
     const { isPremium } = entitlement.getState();
     const { examBuildsUsed } = usage.getState();
     if (this.getExam() || countBuildsLeft(examBuildsUsed, isPremium) === 0) return null;
-    const exam = createRunningExam(randomUUID(), paper, Date.now());
+    const exam = createRunningExam(uuidv7(), paper, Date.now());
     const entry = { id: exam.id, ownerId: recorder.getCurrentOwnerId() };
     writeRunningExam(database, exam);
     this.examsById.set(exam.id, exam);

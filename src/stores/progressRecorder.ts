@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { uuidv7 } from 'uuidv7';
 
 import { toLocalDate } from '../domain/dates';
 import { getNextTimestamp, getStats } from '../domain/itemStats';
@@ -13,7 +13,10 @@ import type { SummaryStore } from './summaryStore';
 
 export type Answer = Pick<Attempt, 'itemId' | 'mode' | 'correct'>;
 
-/** Turns what the learner does into records. Every method is synchronous and one transaction. */
+/**
+ * Turns what the learner does into records. Every method is synchronous and one transaction. Ids
+ * are time-ordered, which keeps the server's inserts on few index pages as a history grows.
+ */
 export class ProgressRecorder {
   constructor(
     private readonly database: Database,
@@ -35,7 +38,7 @@ export class ProgressRecorder {
     this.append(
       itemIds.map((itemId) => ({
         kind: 'hardMark',
-        data: { id: randomUUID(), itemId, markedAt: this.getTimestamp(itemId, Date.now()) },
+        data: { id: uuidv7(), itemId, markedAt: this.getTimestamp(itemId, Date.now()) },
       })),
     );
   }
@@ -60,7 +63,7 @@ export class ProgressRecorder {
     const answeredAt = this.getTimestamp(itemId, now);
     return {
       kind: 'attempt',
-      data: { id: randomUUID(), itemId, mode, correct, answeredAt, localDate: toLocalDate(now) },
+      data: { id: uuidv7(), itemId, mode, correct, answeredAt, localDate: toLocalDate(now) },
     };
   }
 

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { uuidv7 } from 'uuidv7';
 import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -78,7 +78,7 @@ export class ProgressLog {
 
   createPartition(ownerId: string | null, origin: Partition['origin']): Partition {
     const partition: Partition = {
-      id: randomUUID(),
+      id: uuidv7(),
       ownerId,
       origin,
       length: 0,

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { uuidv7 } from 'uuidv7';
 import { StyleSheet } from 'react-native';
 
 import { TapGuard } from '../../../components/atoms/TapGuard';
@@ -22,7 +22,7 @@ export function EssayScoringScreen({ route }: ScreenProps<'EssayScoring'>) {
   function saveResponse(scores: EssayScores): void {
     if (store.getState().response) return;
     const scored = {
-      id: randomUUID(),
+      id: uuidv7(),
       promptId,
       text,
       scores,

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { uuidv7 } from 'uuidv7';
 
 import {
   createReport,
@@ -37,7 +37,7 @@ export function useReportForm(itemId: string | undefined) {
   function submitForm(): ReportFormErrors {
     const state = store.getState();
     if (state.status === 'sending') return {};
-    const report = createReport(state.form, randomUUID(), itemId);
+    const report = createReport(state.form, uuidv7(), itemId);
     store.setState({ status: report ? 'sending' : 'invalid' });
     if (report) {
       void reportQueue.submitReport(report).then((outcome) => store.setState({ status: outcome }));

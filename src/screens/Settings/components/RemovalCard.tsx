@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { uuidv7 } from 'uuidv7';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -15,7 +15,7 @@ function ResetDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { accounts, session } = useRuntime();
   const showToast = useToast();
-  const [resetId] = useState(() => randomUUID());
+  const [resetId] = useState(() => uuidv7());
   const [{ account, visibleUserId }] = useState(session.getState);
 
   async function resetProgress(): Promise<void> {
