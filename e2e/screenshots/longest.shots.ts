@@ -1,10 +1,12 @@
+import type { Page } from '@playwright/test';
 import type { Content, Item } from '../../src/domain/types';
-import { serveContent, startExam, submitExam } from '../support/exams';
+import { expectHeading, serveContent, startExam, submitExam } from '../support/exams';
 import {
   chooseOption,
   fetchContent,
   FREE_SET,
   getButton,
+  getShownItem,
   openSet,
   startAsGuest,
   startMode,
@@ -38,6 +40,24 @@ function keepLongestItems(content: Content): Content {
   };
 }
 
+/** Steps through a quiz round of `items`, and captures the longest prompt and the longest options. */
+async function captureLongestQuestions(page: Page, items: Item[]): Promise<void> {
+  const itemsByName = {
+    prompt: listLongest(items, 1, ({ prompt }) => prompt)[0],
+    options: listLongest(items, 1, ({ options }) => String(options))[0],
+  };
+  for (let number = 1; number <= items.length; number += 1) {
+    await expectHeading(page, `Question ${number} of ${items.length}`);
+    const shownItem = await getShownItem(page, items);
+    const [name] = Object.entries(itemsByName).find(([, item]) => item === shownItem) ?? [];
+    if (name) await captureScreen(page, `longest-${name}`);
+    await chooseOption(page, items, false);
+    if (name) await captureScreen(page, `longest-${name}-wrong`);
+    await getButton(page, /^(Next|See results)$/).click();
+  }
+  await captureScreen(page, 'longest-summary');
+}
+
 test('the longest items', async ({ page, stack }) => {
   const content = keepLongestItems(await fetchContent(stack.apiUrl));
   await serveContent(page, content);
@@ -52,9 +72,7 @@ test('the longest items', async ({ page, stack }) => {
   await captureScreen(page, 'longest-matching');
   await getButton(page, 'Close').click();
   await startMode(page, 'Multiple choice');
-  await captureScreen(page, 'longest-quiz');
-  await chooseOption(page, content.items, false);
-  await captureScreen(page, 'longest-quiz-wrong');
+  await captureLongestQuestions(page, content.items);
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
 

@@ -102,6 +102,8 @@ export async function getSecondsLeft(page: Page): Promise<number> {
   const text = await page
     .getByLabel(/^Time left/)
     .filter({ visible: true })
+    // Study stays mounted behind Exams, and shows the same timer.
+    .last()
     .textContent();
   return String(text)
     .split(':')

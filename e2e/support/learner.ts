@@ -24,7 +24,7 @@ export async function startAsGuest(page: Page): Promise<void> {
   await expect(page.getByRole('radio', { name: 'Core skills' })).toBeVisible();
 }
 
-/** Scrolls Study's virtualized list until the row of the set exists. */
+/** Scrolls Study's virtualized list until the row of the set is in view. */
 export async function findSetRow(page: Page, title: string): Promise<Locator> {
   const row = page
     .getByRole('button', { name: `${title}, ` })
@@ -37,6 +37,9 @@ export async function findSetRow(page: Page, title: string): Promise<Locator> {
         .scrollIntoViewIfNeeded();
     }
     await expect(row).toBeVisible({ timeout: 300 });
+    // The list unmounts a row that stays far from the viewport.
+    await row.scrollIntoViewIfNeeded({ timeout: 1000 });
+    await expect(row).toBeInViewport({ timeout: 1000 });
   }).toPass({ intervals: [0] });
   return row;
 }

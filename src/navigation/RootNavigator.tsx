@@ -11,15 +11,16 @@ import { SetDetailScreen } from '../screens/SetDetail';
 import { StudyGoalScreen } from '../screens/StudyGoal';
 import { useColors, usePaletteName } from '../theme';
 import { accountRoutes } from './routes/accountRoutes';
-import { essayRoutes } from './routes/essayRoutes';
-import { examRoutes } from './routes/examRoutes';
+import { renderEssayRoutes } from './routes/essayRoutes';
+import { renderExamRoutes } from './routes/examRoutes';
 import { insightRoutes } from './routes/insightRoutes';
-import { MODAL_OPTIONS, RootStack } from './stack';
+import { getModalOptions, RootStack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator() {
   const hasOnboarded = useSetting('hasOnboarded');
   const isMotionReduced = useReducedMotion();
+  const modalOptions = getModalOptions(isMotionReduced);
   const { background } = useColors();
   const baseTheme = usePaletteName() === 'light' ? DefaultTheme : DarkTheme;
   return (
@@ -42,13 +43,13 @@ export function RootNavigator() {
           {accountRoutes}
         </RootStack.Group>
         <RootStack.Screen name="SetDetail" component={SetDetailScreen} />
-        <RootStack.Group screenOptions={MODAL_OPTIONS}>
+        <RootStack.Group screenOptions={modalOptions}>
           <RootStack.Screen name="Practice" component={PracticeScreen} />
           <RootStack.Screen name="Paywall" component={PaywallScreen} />
           <RootStack.Screen name="Report" component={ReportScreen} />
         </RootStack.Group>
-        {examRoutes}
-        {essayRoutes}
+        {renderExamRoutes(modalOptions)}
+        {renderEssayRoutes(modalOptions)}
         {insightRoutes}
       </RootStack.Navigator>
     </NavigationContainer>

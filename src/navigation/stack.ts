@@ -8,7 +8,6 @@ import type { RootParamList } from './types';
 export const RootStack = createNativeStackNavigator<RootParamList>();
 
 /** For a screen that is closed with an X, and that a horizontal swipe must not dismiss. */
-export const MODAL_OPTIONS: NativeStackNavigationOptions = {
-  animation: 'slide_from_bottom',
-  gestureEnabled: false,
-};
+export function getModalOptions(isMotionReduced: boolean): NativeStackNavigationOptions {
+  return { animation: isMotionReduced ? 'fade' : 'slide_from_bottom', gestureEnabled: false };
+}

@@ -12,14 +12,21 @@ export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 const MAX_BODY_FONT_SIZE = typography.body.fontSize * MAX_FONT_SCALE;
 const MAX_TITLE_FONT_SCALE = 1.4;
 /** A longer word, such as an email address, wraps instead of holding text below this size. */
-const MIN_FITTED_FONT_SIZE = 20;
-/** The mean advance of a letter in the font's heavier weights, in ems. */
-const LETTER_WIDTH_EM = 0.58;
+const MIN_FITTED_FONT_SIZE = 18;
+/** Mean advances in the font's heavier weights, in ems. */
+const LETTER_WIDTH_EM = 0.63;
+const NARROW_LETTER_WIDTH_EM = 0.32;
+const NARROW_LETTERS = /[fijlrt.,]/g;
+/** A run without a line break opportunity. A shorter one fits on every line. */
+const LONG_WORDS = /[^\s-]{8,}/g;
 
-/** The approximate width of the longest run of `text` that has no line break opportunity. */
+/** The approximate width of the widest long word of `text`; 0 if it has none. */
 export function estimateWordWidth(text: string, fontSize: number): number {
-  const letterCount = text.split(/[\s-]/).reduce((max, word) => Math.max(max, word.length), 0);
-  return letterCount * LETTER_WIDTH_EM * fontSize;
+  const widthsEm = (text.match(LONG_WORDS) ?? []).map((word) => {
+    const narrowCount = word.match(NARROW_LETTERS)?.length ?? 0;
+    return (word.length - narrowCount) * LETTER_WIDTH_EM + narrowCount * NARROW_LETTER_WIDTH_EM;
+  });
+  return Math.max(0, ...widthsEm) * fontSize;
 }
 
 /** The largest font scale, from 1, at which the longest word of `text` fits in `lineWidth`. */

@@ -30,7 +30,7 @@ export function Badge({
         accessibilityLabel={accessibilityLabel}
         variant={size === 'small' ? 'badge' : 'label'}
         color={color}
-        isTabular={size === 'large'}
+        isTabular={size === 'large' || label.length === 1}
         style={styles.label}
       >
         {label}

@@ -27,7 +27,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 /** The window width that gutters, a card's padding and a row's icon take from a line of text. */
-const LINE_INSET = 104;
+const LINE_INSET = 120;
 
 export function Text({
   variant = 'body',

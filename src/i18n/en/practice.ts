@@ -11,6 +11,7 @@ export const practice = {
     definitionInstruction: 'Is this the right definition?',
     correct: 'Correct',
     wrong: 'Not quite',
+    correctAnswer: 'Correct answer: {{answer}}',
     correctOption: '{{option}}, correct answer',
     wrongOption: '{{option}}, your answer, wrong',
     wrongAnnouncement: 'Not quite. The answer is: {{answer}}',

@@ -1,9 +1,11 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
 import { EssayEditorScreen } from '../../screens/Essays/Editor';
 import { EssayListScreen } from '../../screens/Essays/List';
 import { EssayResultScreen } from '../../screens/Essays/Result';
 import { EssayScoringScreen } from '../../screens/Essays/Scoring';
 import { EssayStartScreen } from '../../screens/Essays/Start';
-import { MODAL_OPTIONS, RootStack } from '../stack';
+import { RootStack } from '../stack';
 
 export type EssayParamList = {
   Essays: undefined;
@@ -14,12 +16,12 @@ export type EssayParamList = {
   EssayResult: { responseId: string };
 };
 
-export const essayRoutes = (
+export const renderEssayRoutes = (modalOptions: NativeStackNavigationOptions) => (
   <>
     <RootStack.Screen name="Essays" component={EssayListScreen} />
     <RootStack.Screen name="EssayStart" component={EssayStartScreen} />
     <RootStack.Screen name="EssayEditor" component={EssayEditorScreen} />
-    <RootStack.Screen name="EssayScoring" component={EssayScoringScreen} options={MODAL_OPTIONS} />
+    <RootStack.Screen name="EssayScoring" component={EssayScoringScreen} options={modalOptions} />
     <RootStack.Screen name="EssayResult" component={EssayResultScreen} />
   </>
 );

@@ -1,9 +1,11 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+
 import { ExamBuilderScreen } from '../../screens/ExamBuilder';
 import { ExamResultsScreen } from '../../screens/ExamResults';
 import { ExamSimulatorScreen } from '../../screens/ExamSimulator';
 import { MockExamIntroScreen } from '../../screens/MockExamIntro';
 import { MockExamsScreen } from '../../screens/MockExams';
-import { MODAL_OPTIONS, RootStack } from '../stack';
+import { RootStack } from '../stack';
 
 export type ExamParamList = {
   ExamBuilder: undefined;
@@ -13,12 +15,12 @@ export type ExamParamList = {
   ExamResults: { examId: string };
 };
 
-export const examRoutes = (
+export const renderExamRoutes = (modalOptions: NativeStackNavigationOptions) => (
   <>
     <RootStack.Screen name="ExamBuilder" component={ExamBuilderScreen} />
     <RootStack.Screen name="MockExams" component={MockExamsScreen} />
     <RootStack.Screen name="MockExamIntro" component={MockExamIntroScreen} />
-    <RootStack.Group screenOptions={MODAL_OPTIONS}>
+    <RootStack.Group screenOptions={modalOptions}>
       <RootStack.Screen name="ExamSimulator" component={ExamSimulatorScreen} />
       <RootStack.Screen name="ExamResults" component={ExamResultsScreen} />
     </RootStack.Group>

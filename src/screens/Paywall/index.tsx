@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Crown from 'lucide-react-native/icons/crown';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/atoms/Button';
 import { IconTile } from '../../components/atoms/IconTile';
@@ -11,6 +11,7 @@ import { Stack } from '../../components/atoms/Layout';
 import { Text } from '../../components/atoms/Text';
 import { ScreenHeader } from '../../components/molecules/ScreenHeader';
 import { NavyScreen } from '../../components/templates/NavyScreen';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useHasPremium } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
 import type { Destination, ScreenProps } from '../../navigation/types';
@@ -29,6 +30,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const checkout = useCheckout();
   const { height, fontScale } = useWindowDimensions();
   const isTall = height / fontScale >= MIN_EMBLEM_HEIGHT;
+  const isTablet = useIsTablet();
   const destination = route.params?.destination;
 
   const openDestination = useEffectEvent(({ name, params }: Destination) => {
@@ -54,7 +56,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
   return (
     <NavyScreen header={<ScreenHeader leaveAction="close" />} footer={footer}>
-      <Stack gap={isTall ? 'xl' : 'lg'}>
+      <Stack gap={isTall ? 'xl' : 'lg'} style={isTablet && styles.centered}>
         <Stack gap="lg">
           {isTall && <IconTile icon={hasPremium ? Check : Crown} tone="brand" size={60} />}
           <Text role="heading" variant={isTall ? 'display' : 'title'}>
@@ -67,3 +69,5 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     </NavyScreen>
   );
 }
+
+const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

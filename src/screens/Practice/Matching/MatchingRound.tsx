@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../../components/molecules/ScreenHeader';
 import { Screen } from '../../../components/templates/Screen';
 import type { Item } from '../../../domain/types';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { formatClock } from '../../../i18n/format';
 import { spacing } from '../../../theme';
 import type { RoundProps } from '../types';
@@ -20,6 +21,7 @@ import { useMatchingGame } from './useMatchingGame';
 export function MatchingRound({ items, onFinish }: RoundProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const isTablet = useIsTablet();
   const termText = items.map(({ prompt }) => prompt).join(' ');
   const [startedAt] = useState(() => performance.now());
   const { board, selectTile, getTileState } = useMatchingGame(items, (finalBoard) =>
@@ -68,9 +70,9 @@ export function MatchingRound({ items, onFinish }: RoundProps) {
 
   return (
     <Screen header={header}>
-      <TapGuard style={styles.board}>
+      <TapGuard style={[styles.board, !isTablet && styles.fullHeight]}>
         {rows.map((tiles, index) => (
-          <View key={index} style={styles.row}>
+          <View key={index} style={[styles.row, isTablet && styles.tabletRow]}>
             {tiles}
           </View>
         ))}
@@ -81,6 +83,8 @@ export function MatchingRound({ items, onFinish }: RoundProps) {
 
 const styles = StyleSheet.create({
   count: { flex: 1 },
-  board: { flexGrow: 1, gap: spacing.sm + 2 },
+  board: { gap: spacing.sm + 2 },
+  fullHeight: { flexGrow: 1 },
+  tabletRow: { minHeight: 104 },
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm + 2 },
 });

@@ -6,7 +6,7 @@ import { Row } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
 import { Explanation } from '../../../components/molecules/Explanation';
 import { AddToHardLink } from '../../../components/organisms/ItemActions';
-import type { Question } from '../../../domain/questions';
+import { type Question, TRUE_FALSE_OPTIONS } from '../../../domain/questions';
 import { spacing } from '../../../theme';
 
 export function Feedback({ question, isCorrect }: { question: Question; isCorrect: boolean }) {
@@ -24,6 +24,12 @@ export function Feedback({ question, isCorrect }: { question: Question; isCorrec
       {wasDefinitionWrong && (
         <Text weight="semibold">
           {t('practice.question.definition', { term: item.prompt, definition: item.answer })}
+        </Text>
+      )}
+      {/* On a small phone the correct option has scrolled out of view. */}
+      {!isCorrect && question.options !== TRUE_FALSE_OPTIONS && (
+        <Text weight="semibold">
+          {t('practice.question.correctAnswer', { answer: question.answer })}
         </Text>
       )}
       <Explanation item={item} />
