@@ -657,6 +657,7 @@ components:
       properties:
         id: {type: string, format: uuid}
         promptId: {type: string, maxLength: 200, minLength: 1}
+        examSessionId: {type: string, format: uuid, description: The mock exam that the essay was written in.}
         text: {type: string, maxLength: 30000}
         scores: {$ref: '#/components/schemas/EssayScores'}
         elapsedSeconds: {type: integer, minimum: 0}

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import type { ExamPaper } from '../../src/domain/exams/paper';
 import type { Content } from '../../src/domain/types';
 import type { AppRuntime } from '../../src/stores/appRuntime';
-import { advanceTime, pressButton, pressControl, renderApp } from './renderApp';
+import { advanceTime, pressButton, pressTab, renderApp } from './renderApp';
 
 type Prepare = (runtime: AppRuntime) => void;
 
 export async function renderExamsTab(content: Content, prepare?: Prepare): Promise<AppRuntime> {
   const runtime = await renderApp({ content, prepare });
-  await pressControl('tab', 'Exams');
+  await pressTab('Exams');
   return runtime;
 }
 

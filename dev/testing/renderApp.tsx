@@ -45,3 +45,8 @@ export async function pressControl(role: string, name: string | RegExp): Promise
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
+
+export async function pressTab(name: string): Promise<void> {
+  fireEvent.press(screen.getByTestId(`tab-${name}`));
+  await advanceTime(TAP_GUARD_MS);
+}

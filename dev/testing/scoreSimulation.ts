@@ -1,8 +1,8 @@
 import { type Catalog, getAreaItems } from '../../src/domain/catalog';
+import { sumBy } from '../../src/domain/collections';
 import { MS_PER_DAY } from '../../src/domain/dates';
 import { computeAreaShares } from '../../src/domain/insights/areaShares';
 import { computeLikelyScore } from '../../src/domain/insights/likelyScore';
-import { sumBy } from '../../src/domain/insights/sum';
 import type { UnrehearsedAnswer } from '../../src/domain/progressSummary';
 import type { Random } from '../../src/domain/random';
 import { createExamBank, EXAM_FORMAT_ID } from './examBank';

@@ -32,3 +32,10 @@ export function splitEvenly<Value>(values: readonly Value[], groupCount: number)
     values.slice(getStart(index), getStart(index + 1)),
   );
 }
+
+export function sumBy<Value>(
+  values: readonly Value[],
+  getAmount: (value: Value) => number,
+): number {
+  return values.reduce((total, value) => total + getAmount(value), 0);
+}

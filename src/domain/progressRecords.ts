@@ -21,9 +21,8 @@ export function summarizeExam(session: ExamSession): ExamSummary {
   return { id, formatId, areaIds, startedAt, endedAt, state, scorePct, questionCount };
 }
 
-export function summarizeEssay(response: EssayResponse): EssaySummary {
-  const { id, promptId, scores, elapsedSeconds, submittedAt } = response;
-  return { id, promptId, scores, elapsedSeconds, submittedAt };
+export function summarizeEssay({ text, ...summary }: EssayResponse): EssaySummary {
+  return summary;
 }
 
 export function getRecordTimestamp(record: ProgressRecord): number {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { MS_PER_MINUTE } from '../domain/dates';
 import { getApiFailure } from '../services/api/apiError';
 import { isConnectionError } from '../services/api/httpClient';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Returns a function that tells the learner why an account request failed. */
 export function useAccountErrorText(): (error: unknown) => string {

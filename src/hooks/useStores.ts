@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useStore } from 'zustand';
+import { type StoreApi, useStore } from 'zustand';
 
 import type { Catalog } from '../domain/catalog';
 import type { ProgressSummary } from '../domain/progressSummary';
@@ -19,18 +19,19 @@ export function useSetting<Key extends keyof Settings>(key: Key): Settings[Key] 
   return useStore(useRuntime().settings, (state) => state[key]);
 }
 
-/**
- * The progress summary. It changes only while the screen is focused, so that an answer does not
- * recompute the screens behind it. Memoize on the returned object, never on one of its fields.
- */
-export function useSummary(): ProgressSummary {
-  const store = useRuntime().summary;
-  const [summary, setSummary] = useState(store.getState);
+/** The state of `store`. It changes only while the screen is focused, so screens behind stay idle. */
+export function useFocusedStore<State>(store: StoreApi<State>): State {
+  const [state, setState] = useState(store.getState);
   useFocusEffect(
     useCallback(() => {
-      setSummary(store.getState());
-      return store.subscribe(setSummary);
+      setState(store.getState());
+      return store.subscribe(setState);
     }, [store]),
   );
-  return summary;
+  return state;
+}
+
+/** Memoize on the returned object, never on one of its fields, which are updated in place. */
+export function useSummary(): ProgressSummary {
+  return useFocusedStore(useRuntime().summary);
 }

@@ -6,7 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Settings from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Icon } from '../components/atoms/Icon';
@@ -25,6 +25,9 @@ const ICONS: Record<TabName, LucideIcon> = {
   Progress: ChartColumn,
   Settings,
 };
+
+/** iOS has no trait for a tab, so VoiceOver would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const MAX_BAR_WIDTH = 420;
 const ACTIVE_WIDTH = 112;
@@ -49,7 +52,13 @@ function Tab({ name, isActive, onPress }: TabProps) {
   }));
   const label = t(`common.tabs.${name}`);
   return (
-    <Touchable role="tab" aria-label={label} aria-selected={isActive} onPress={onPress}>
+    <Touchable
+      testID={`tab-${name}`}
+      role={TAB_ROLE}
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={onPress}
+    >
       <Animated.View
         style={[styles.tab, { height: inactiveWidth }, isActive && styles.activeTab, widthStyle]}
       >

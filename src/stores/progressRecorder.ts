@@ -14,7 +14,7 @@ import type { SummaryStore } from './summaryStore';
 export type Answer = Pick<Attempt, 'itemId' | 'mode' | 'correct'>;
 
 /**
- * Turns what the learner does into records. Every method is synchronous and one transaction. Ids
+ * Turns what the learner does into records. Each write is synchronous and one transaction. Ids
  * are time-ordered, which keeps the server's inserts on few index pages as a history grows.
  */
 export class ProgressRecorder {
@@ -50,8 +50,18 @@ export class ProgressRecorder {
     this.append([...attempts, writeExamDocument(this.database, session)], ownerId);
   }
 
-  recordEssay(response: EssayResponse): void {
-    this.append([writeEssayDocument(this.database, response)]);
+  /** `ownerId` is that of the draft or exam in which `response` was written. */
+  recordEssay(response: EssayResponse, ownerId: string | null): void {
+    this.append([writeEssayDocument(this.database, response)], ownerId);
+  }
+
+  /** The owner of a visible exam. A guest also sees the last account's exams. */
+  async findExamOwnerId(examId: string): Promise<string | null> {
+    const { visibleUserId } = this.session.getState();
+    const guestPartition = this.log.listPartitions().find(({ ownerId }) => ownerId === null);
+    if (visibleUserId === null || !guestPartition) return visibleUserId;
+    const { records } = await this.log.readRange(guestPartition.id, 0, guestPartition.length);
+    return records.some(({ data }) => data.id === examId) ? null : visibleUserId;
   }
 
   private getTimestamp(itemId: string, now: number): string {

@@ -82,3 +82,12 @@ func TestBalanceAppliesOnlyToLargeBanks(t *testing.T) {
 		"answers that are the single shortest option: 0.0% (0 of 400), expected 15% to 30%\n"+
 		"true/false statements that are true: 0.0% (0 of 400), expected 45% to 55%")
 }
+
+func TestFormatOverTheQuestionLimitIsRefused(t *testing.T) {
+	source := apitest.NewBank("a")
+	weights := []model.AreaWeight{{AreaID: source.Areas[0].ID, Weight: 1}}
+	section := model.ExamFormatSection{Name: "Part", TimeLimitMin: 60, McqCount: 251, AreaWeights: weights}
+	source.ExamFormats = []model.ExamFormat{{ID: "long", Name: "Long", Sections: []model.ExamFormatSection{section, section}}}
+
+	assert.ErrorContains(t, bank.Check(source, bank.AllRules...), "has 502 questions: the limit is 500")
+}

@@ -14,6 +14,9 @@ import (
 // MaxSetItemCount keeps a set well under the size of one stored value on a phone.
 const MaxSetItemCount = 500
 
+// maxExamQuestionCount is the API's limit on the questions of a finished exam.
+const maxExamQuestionCount = 500
+
 const optionCount = 4
 
 // crossReferencePattern matches an option that depends on the order of the others, which the app shuffles.
@@ -57,10 +60,16 @@ func checkDocument(body any) error {
 	case model.EssayPrompt:
 		return contract.Validate(body)
 	case model.ExamFormat:
+		totalCount := 0
 		for _, section := range body.Sections {
-			if section.McqCount+section.TfCount+section.MatchingCount+section.EssayCount == 0 {
+			questionCount := section.McqCount + section.TfCount + section.MatchingCount
+			if questionCount+section.EssayCount == 0 {
 				return fmt.Errorf("section %q has no questions", section.Name)
 			}
+			totalCount += questionCount
+		}
+		if totalCount > maxExamQuestionCount {
+			return fmt.Errorf("the format has %d questions: the limit is %d", totalCount, maxExamQuestionCount)
 		}
 		return contract.Validate(body)
 	case model.SetSource:

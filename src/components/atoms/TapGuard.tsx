@@ -4,16 +4,16 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 export const TAP_GUARD_MS = 300;
 
 /**
- * Ignores touches briefly after mounting, so that the second half of a double tap does not land on
- * the content that the first half revealed. Give it a `key` to arm it again.
+ * Ignores touches briefly after mounting and after each change of `contentKey`, so that the second
+ * half of a double tap does not act on the content that the first half revealed.
  */
-export function TapGuard({ style, ...props }: ViewProps) {
-  const [isArmed, setIsArmed] = useState(true);
+export function TapGuard({ contentKey = 0, style, ...props }: ViewProps & { contentKey?: number }) {
+  const [unblockedKey, setUnblockedKey] = useState<number>();
   useEffect(() => {
-    const timer = setTimeout(() => setIsArmed(false), TAP_GUARD_MS);
+    const timer = setTimeout(() => setUnblockedKey(contentKey), TAP_GUARD_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return <View {...props} style={[style, isArmed && styles.armed]} />;
+  }, [contentKey]);
+  return <View {...props} style={[style, unblockedKey !== contentKey && styles.blocked]} />;
 }
 
-const styles = StyleSheet.create({ armed: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ blocked: { pointerEvents: 'none' } });

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { radii, sizes, spacing, type Tone, tones, useColors } from '../../theme';
 import { Icon } from '../atoms/Icon';
@@ -19,11 +20,11 @@ export function Notice({ message, tone = 'info', icon = Info, action }: NoticePr
   const { color, surface } = tones[tone];
   const backgroundColor = useColors()[surface];
   const isNarrow = useIsNarrow();
+  useAnnouncement(tone === 'error' || tone === 'warning' ? message : undefined);
   return (
     <View style={[styles.notice, !isNarrow && styles.row, { backgroundColor }]}>
       {!isNarrow && <Icon icon={icon} color={color} size={18} />}
       <Text
-        aria-live="polite"
         variant="caption"
         weight="medium"
         color={color}

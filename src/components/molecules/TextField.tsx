@@ -1,16 +1,8 @@
 import { useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type TextInputProps } from 'react-native';
 
-import {
-  createStylesHook,
-  MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  typography,
-  useColors,
-  usePaletteName,
-} from '../../theme';
+import { createStylesHook, radii, sizes, spacing, typography } from '../../theme';
+import { Input } from '../atoms/Input';
 import { Stack } from '../atoms/Layout';
 import { Text } from '../atoms/Text';
 import { FieldNote } from './FieldNote';
@@ -23,17 +15,12 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 
 export function TextField({ label, error, hint, style, ...props }: TextFieldProps) {
   const styles = useStyles();
-  const colors = useColors();
-  const paletteName = usePaletteName();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Stack gap="sm">
       <Text variant="label">{label}</Text>
-      <TextInput
+      <Input
         aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.textMuted}
-        keyboardAppearance={paletteName === 'light' ? 'light' : 'dark'}
         {...props}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

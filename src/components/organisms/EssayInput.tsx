@@ -1,19 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { countWords, MAX_ESSAY_LENGTH } from '../../domain/essays/drafts';
 import { useRuntime } from '../../hooks/useRuntime';
-import {
-  createStylesHook,
-  MAX_FONT_SCALE,
-  radii,
-  spacing,
-  typography,
-  useColors,
-  usePaletteName,
-} from '../../theme';
+import { createStylesHook, radii, spacing, typography } from '../../theme';
 import { FixedView } from '../atoms/FixedView';
+import { Input } from '../atoms/Input';
 import { Row } from '../atoms/Layout';
 import { Text } from '../atoms/Text';
 import { useContentStyle } from '../templates/Screen';
@@ -28,21 +21,16 @@ interface EssayInputProps {
 export function EssayInput({ text, onChangeText }: EssayInputProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
-  const paletteName = usePaletteName();
   const contentStyle = useContentStyle();
   const { database } = useRuntime();
   const hasWriteError = useStore(database.health, (health) => health.hasWriteError);
   const isAtLimit = text.length >= MAX_ESSAY_LENGTH;
   return (
     <View style={[contentStyle, styles.container]}>
-      <TextInput
+      <Input
         multiline
         aria-label={t('essays.editor.response')}
         placeholder={t('essays.editor.placeholder')}
-        placeholderTextColor={colors.textMuted}
-        keyboardAppearance={paletteName === 'light' ? 'light' : 'dark'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_ESSAY_LENGTH}
         value={text}
         onChangeText={onChangeText}

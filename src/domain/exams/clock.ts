@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../dates';
 import type { PaperSection } from './paper';
 
 /** The time spent in one section. Timestamps are wall-clock epoch milliseconds. */
@@ -11,7 +12,6 @@ export interface SectionClock {
 
 export type Urgency = 'normal' | 'low' | 'critical';
 
-const MS_PER_MINUTE = 60_000;
 const LOW_TIME_MS = 5 * MS_PER_MINUTE;
 const LOW_TIME_FRACTION = 1 / 5;
 

@@ -6,6 +6,9 @@ import { isWeakArea } from '../weakness';
 /** What scores are coloured against. It is not any body's pass mark. */
 export const PRACTICE_TARGET_PCT = 70;
 
+/** A single question says too little to call its area weak. */
+const MIN_WEAK_AREA_QUESTIONS = 2;
+
 export type Outcome = 'correct' | 'wrong' | 'unanswered';
 export type ReviewFilter = 'missed' | 'flagged' | 'all';
 
@@ -53,7 +56,9 @@ export function listAreaResults({ questions = [], answers }: ExamSession) {
   return [...groupBy(questions, (question) => question.areaId)]
     .map(([areaId, areaQuestions]) => {
       const tally = tallyQuestions(areaQuestions, answers);
-      return { areaId, tally, isWeak: isWeakArea(toCounts(tally), overall) };
+      const isWeak =
+        areaQuestions.length >= MIN_WEAK_AREA_QUESTIONS && isWeakArea(toCounts(tally), overall);
+      return { areaId, tally, isWeak };
     })
     .sort((left, right) => getAccuracy(left.tally) - getAccuracy(right.tally));
 }
@@ -79,16 +84,23 @@ export function listReviewQuestions(session: ExamSession): Record<ReviewFilter, 
 }
 
 /** The time spent in sections, which leaves out the breaks between them. */
-export function getElapsedSeconds(exam: Pick<ExamSession, 'sections' | 'startedAt' | 'endedAt'>) {
+export function getExamDurationSeconds(
+  exam: Pick<ExamSession, 'sections' | 'startedAt' | 'endedAt'>,
+) {
   return (
     exam.sections?.reduce((total, section) => total + section.elapsedSeconds, 0) ??
     (Date.parse(exam.endedAt) - Date.parse(exam.startedAt)) / 1000
   );
 }
 
+/** The difference of two scores as they are shown, in whole points. */
+export function subtractScores(latestPct: number, previousPct: number): number {
+  return Math.round(latestPct) - Math.round(previousPct);
+}
+
 /** The change in points since the previous exam of the same format; null for the first. */
 export function getScoreChange(history: readonly ExamSummary[], exam: ExamSession): number | null {
   const comparable = history.filter(({ formatId }) => formatId === exam.formatId);
   const previous = comparable[comparable.findIndex(({ id }) => id === exam.id) - 1];
-  return previous ? Math.round(exam.scorePct - previous.scorePct) : null;
+  return previous ? subtractScores(exam.scorePct, previous.scorePct) : null;
 }

@@ -1,6 +1,7 @@
 import { type Catalog, getAreaItems } from '../catalog';
+import { sumBy } from '../collections';
+import { countSectionQuestions } from '../exams/mockExam';
 import type { ExamFormat } from '../types';
-import { sumBy } from './sum';
 
 type Section = ExamFormat['sections'][number];
 
@@ -23,9 +24,6 @@ export function countAreaQuestions(
   });
 }
 
-const countObjectiveQuestions = (section: Section) =>
-  section.mcqCount + section.tfCount + section.matchingCount;
-
 /**
  * Maps the id of each area that the exam tests to its share of the exam; the shares sum to 1.
  * Without a format, an area's share is that of its items in the catalog.
@@ -36,7 +34,7 @@ export function computeAreaShares(catalog: Catalog, formatId: string | null): Ma
     .map(({ id }) => ({
       id,
       count: format
-        ? countAreaQuestions(format, id, countObjectiveQuestions)
+        ? countAreaQuestions(format, id, countSectionQuestions)
         : getAreaItems(catalog, id).length,
     }))
     .filter(({ count }) => count > 0);

@@ -1,12 +1,12 @@
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
+import { sumBy } from '../collections';
 import { countDaysBetween } from '../dates';
 import { EMPTY_STATS, getStats } from '../itemStats';
 import type { ProgressSummary } from '../progressSummary';
 import type { Item } from '../types';
 import { type DayStart, FINAL_REVIEW_DAYS, listPlanCandidates } from './planCandidates';
-import { sumBy } from './sum';
 import type { SyllabusArea } from './syllabus';
 
 export interface PlanSettings {

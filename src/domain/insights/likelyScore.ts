@@ -1,9 +1,8 @@
 import { type Catalog, getItemAreaId } from '../catalog';
-import { groupBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import { MS_PER_DAY } from '../dates';
 import type { UnrehearsedAnswer } from '../progressSummary';
 import { computeAreaShares } from './areaShares';
-import { sumBy } from './sum';
 
 export type LikelyScore =
   | { status: 'ready'; lowPct: number; highPct: number; answerCount: number }

@@ -1,8 +1,8 @@
+import { sumBy } from '../collections';
 import { MS_PER_DAY } from '../dates';
 import type { ReviewState } from '../itemStats';
 import { getReviewIntervalDays, predictRecall } from '../memory';
 import type { Item } from '../types';
-import { sumBy } from './sum';
 import type { SyllabusArea } from './syllabus';
 
 /** The learner's history as it was when the day began. */

@@ -1,4 +1,5 @@
 import { groupBy } from '../collections';
+import { subtractScores } from '../exams/results';
 import type { ExamSummary } from '../progressRecords';
 
 /** Exams whose scores can be compared: those of one format, oldest first. */
@@ -18,7 +19,7 @@ export function listScoreSeries(exams: readonly ExamSummary[]): ScoreSeries[] {
   const groups = groupBy([...exams].reverse(), (exam) => exam.formatId ?? BUILDER_FORMAT_ID);
   return [...groups].map(([formatId, group]) => {
     const [latest, previous] = group as [ExamSummary, ...ExamSummary[]];
-    const change = previous ? Math.round(latest.scorePct) - Math.round(previous.scorePct) : null;
+    const change = previous ? subtractScores(latest.scorePct, previous.scorePct) : null;
     return { formatId, exams: group.reverse(), latest, change };
   });
 }

@@ -41,11 +41,6 @@ export const progress = {
   days_other: '{{count, number}} days',
   count: '{{count, number}}',
   seenOf: 'seen of {{total, number}}',
-  noContent: {
-    title: 'Your progress will show here',
-    message: 'Download the questions on the Study tab to get started.',
-    action: 'Go to Study',
-  },
   likelyScore: {
     label: 'Likely score',
     range: '{{lowPct}}–{{highPct}}%',

@@ -1,5 +1,4 @@
 export const practice = {
-  leave: 'End round',
   nothingToPractice: {
     title: 'Nothing to practice here',
     message: 'These items were removed or are part of Premium.',

@@ -38,7 +38,6 @@ export const setDetail = {
   includeQuestionsHint: 'Add them to your flashcards',
   keyRules: 'Key rules',
   inThisSet: 'In this set',
-  showAnswer: 'Show answer',
   unavailable: {
     title: "This set isn't available",
     message: 'It was removed or is part of Premium. Your progress on it is kept.',
@@ -54,6 +53,8 @@ export const hard = {
   history: 'Latest answers: {{results}}',
   right: 'right',
   wrong: 'wrong',
+  showWeak_one: 'See {{count}} weak item',
+  showWeak_other: 'See {{count}} weak items',
   goToStudy: 'Choose a set',
   empty: {
     hard: {

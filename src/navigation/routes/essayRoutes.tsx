@@ -11,8 +11,14 @@ export type EssayParamList = {
   Essays: undefined;
   EssayStart: { promptId: string };
   EssayEditor: { draftId: string };
-  /** Saving the score removes the draft with `draftId`. A mock exam's essay has no draft. */
-  EssayScoring: { promptId: string; text: string; elapsedSeconds: number; draftId?: string };
+  /** Saving the score removes the draft with `draftId`. A mock exam's essay has `exam`. */
+  EssayScoring: {
+    promptId: string;
+    text: string;
+    elapsedSeconds: number;
+    draftId?: string;
+    exam?: { id: string; ownerId: string | null };
+  };
   EssayResult: { responseId: string };
 };
 

@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createContent } from '../../../dev/testing/contentFixtures';
 import { MemoryStorage } from '../../../dev/testing/MemoryStorage';
-import { advanceTime, pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  pressTab,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 
 const prompt = {
   id: 'memo',
@@ -26,7 +32,7 @@ const prompt = {
 async function openEssays({ essayPrompts = [prompt], ...options } = {}) {
   const content = createContent([{ id: 'fees', termCount: 4 }], { essayPrompts });
   const runtime = await renderApp({ content, ...options });
-  await pressControl('tab', 'Exams');
+  await pressTab('Exams');
   await pressButton(/^Essay practice/);
   return runtime;
 }
@@ -158,4 +164,18 @@ test('the draft of a locked assignment opens without the assignment', async () =
   await pressButton(/2 words/);
   expect(screen.getByDisplayValue('Two words')).toBeOnTheScreen();
   expect(screen.queryByText('The facts', { includeHiddenElements: true })).toBeNull();
+});
+
+test("a signed-out account's draft is scored for that account", async () => {
+  const { log } = await openEssays({
+    prepare: (runtime) => {
+      runtime.session.setState({ visibleUserId: 'ann' });
+      prepareDraft({ ownerId: 'ann' })(runtime);
+    },
+  });
+  await pressButton(/2 words/);
+  await finishWriting();
+  await goToLastCriterion();
+  await pressButton(/^Save/);
+  expect(log.listPartitions()).toMatchObject([{ ownerId: 'ann', length: 1 }]);
 });

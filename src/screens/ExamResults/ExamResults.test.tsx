@@ -4,7 +4,7 @@ import { createContent } from '../../../dev/testing/contentFixtures';
 import { createPaper } from '../../../dev/testing/examFixtures';
 import { renderSimulator, submitExam, waitForResults } from '../../../dev/testing/examSteps';
 import { MemoryStorage } from '../../../dev/testing/MemoryStorage';
-import { pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl, pressTab, renderApp } from '../../../dev/testing/renderApp';
 
 const CONTENT = createContent([{ id: 'fees', mcqCount: 100 }]);
 
@@ -56,7 +56,7 @@ test('results that cannot be read offer a retry', async () => {
       storage.unreadableKeys.add(`progress/document/${examId}`);
     },
   });
-  await pressControl('tab', 'Exams');
+  await pressTab('Exams');
   await pressButton(/10 questions/);
   expect(await screen.findByText("Couldn't open these results")).toBeOnTheScreen();
   storage.unreadableKeys.clear();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createContent } from '../../../dev/testing/contentFixtures';
-import { pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressControl, pressTab, renderApp } from '../../../dev/testing/renderApp';
 
 const content = createContent([
   { id: 'fees', areaId: 'ethics', mcqCount: 1 },
@@ -10,7 +10,7 @@ const content = createContent([
 
 async function openHardTab(prepare) {
   await renderApp({ content, prepare });
-  await pressControl('tab', 'Hard');
+  await pressTab('Hard');
 }
 
 test('without hard items the tab shows its empty state', async () => {
@@ -37,4 +37,12 @@ test('Hard practice asks a true/false item with two options', async () => {
   await openHardTab(({ recorder }) => recorder.markHard(['duty-tf-1']));
   await pressButton('Practice these');
   expect(screen.getAllByTestId('option')).toHaveLength(2);
+});
+
+test('an empty Hard list leads to the weak items', async () => {
+  await openHardTab(({ recorder }) =>
+    recorder.recordAnswer({ itemId: 'fees-mcq-1', mode: 'mcq', correct: false }),
+  );
+  await pressButton('See 1 weak item');
+  expect(screen.getByText('fees mcq 1')).toBeOnTheScreen();
 });

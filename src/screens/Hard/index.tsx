@@ -68,6 +68,17 @@ export function HardScreen() {
     </Stack>
   );
 
+  const emptyAction =
+    listName === 'hard' && lists.weak.length > 0
+      ? {
+          label: t('hard.showWeak', { count: lists.weak.length }),
+          onPress: () => setListName('weak'),
+        }
+      : {
+          label: t('hard.goToStudy'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Study' }),
+        };
+
   function startPractice() {
     navigation.navigate('Practice', { mode: 'mcq', itemIds: items.map(({ id }) => id) });
   }
@@ -95,10 +106,7 @@ export function HardScreen() {
             tone="accent"
             title={t(`hard.empty.${listName}.title`)}
             message={t(`hard.empty.${listName}.message`)}
-            action={{
-              label: t('hard.goToStudy'),
-              onPress: () => navigation.navigate('Tabs', { screen: 'Study' }),
-            }}
+            action={emptyAction}
           />
         }
       />

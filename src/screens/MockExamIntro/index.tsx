@@ -20,7 +20,7 @@ import { useCatalog } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/types';
 import { AreaMix } from './AreaMix';
 import { MockExamFooter } from './MockExamFooter';
-import { SectionList } from './SectionList';
+import { FormatSectionList } from './FormatSectionList';
 
 const RULES = [
   { name: 'sections', icon: Layers },
@@ -69,7 +69,7 @@ export function MockExamIntroScreen({ route }: ScreenProps<'MockExamIntro'>) {
           ]}
         />
       </HeroCard>
-      {isSectioned && <SectionList sections={format.sections} />}
+      {isSectioned && <FormatSectionList sections={format.sections} />}
       <SectionHeading title={t('exams.mock.rulesTitle')} />
       {/* Lets a keyboard scroll the page, which has no other control. */}
       <Card tabIndex={0}>

@@ -3,7 +3,7 @@ import { Polyline } from 'react-native-svg';
 
 import { createContent } from '../../../dev/testing/contentFixtures';
 import { createExamSummary } from '../../../dev/testing/examSummaryFixtures';
-import { pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { pressButton, pressTab, renderApp } from '../../../dev/testing/renderApp';
 
 const content = createContent([
   { id: 'fees', areaId: 'ethics', mcqCount: 40 },
@@ -13,7 +13,7 @@ const content = createContent([
 
 async function openProgress(prepare = undefined) {
   await renderApp({ content, prepare });
-  await pressControl('tab', 'Progress');
+  await pressTab('Progress');
 }
 
 function answerFreeItems({ recorder }) {

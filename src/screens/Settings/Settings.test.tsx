@@ -1,14 +1,14 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, pressControl } from '../../../dev/testing/renderApp';
+import { advanceTime, pressButton, pressControl, pressTab } from '../../../dev/testing/renderApp';
 import { renderWithStandIn } from '../../../dev/testing/renderWithStandIn';
 import { offlineNetwork, onlineNetwork } from '../../../dev/testing/standInAdapter';
 import { ANN, listServerIds } from '../../../dev/testing/TestDevice';
 
 async function openSettings(email) {
   const app = await renderWithStandIn({ email });
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   return app;
 }
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, pressControl } from '../../../dev/testing/renderApp';
+import { advanceTime, pressButton, pressTab } from '../../../dev/testing/renderApp';
 import { renderWithStandIn } from '../../../dev/testing/renderWithStandIn';
 import { offlineNetwork, onlineNetwork } from '../../../dev/testing/standInAdapter';
 import { ANN } from '../../../dev/testing/TestDevice';
@@ -31,7 +31,7 @@ test('a pasted code signs in from Onboarding and opens Study', async () => {
 
 test('signing in from Settings returns to Settings', async () => {
   const { api } = await renderWithStandIn();
-  await pressControl('tab', 'Settings');
+  await pressTab('Settings');
   await pressButton(/^Sign in/);
   await submitEmail();
   await enterCode(api.auth.getCode(ANN));

@@ -9,7 +9,7 @@ export type Filter = (typeof FILTERS)[number];
 
 export type StudyRow = { key: string; masteryPct: number } & (
   | { kind: 'area'; area: Area; setCount: number }
-  | { kind: 'set'; set: StudySet; itemCount: number; isLast: boolean }
+  | { kind: 'set'; set: StudySet; itemCount: number; seenCount: number; isLast: boolean }
 );
 
 function isSetIncluded(set: StudySet, area: Area, filter: Filter): boolean {
@@ -27,12 +27,16 @@ export function buildStudyRows(
     const sets = areaSets.filter((set) => isSetIncluded(set, area, filter));
     if (sets.length === 0) return [];
     const setRows = sets.map((set): StudyRow => {
-      const { itemCount, masteryPct } = computeMastery(getSetItems(catalog, set.id), statsByItemId);
+      const { itemCount, seenCount, masteryPct } = computeMastery(
+        getSetItems(catalog, set.id),
+        statsByItemId,
+      );
       return {
         kind: 'set',
         key: `set/${set.id}`,
         set,
         itemCount,
+        seenCount,
         masteryPct,
         isLast: set === sets.at(-1),
       };

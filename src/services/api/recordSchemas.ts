@@ -72,6 +72,7 @@ export const examSessionSchema = v.object({
 export const essayResponseSchema = v.object({
   id: v.string(),
   promptId: v.string(),
+  examSessionId: v.optional(v.string()),
   text: v.string(),
   scores: v.object({
     analysis: v.number(),

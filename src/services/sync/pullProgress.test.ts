@@ -27,7 +27,7 @@ test('answers, marks, exams and essays reach a second device', async () => {
   };
   phone.recordAnswers(2);
   phone.runtime.recorder.markHard(['item']);
-  phone.runtime.recorder.recordEssay(essay);
+  phone.runtime.recorder.recordEssay(essay, phone.getAccount().userId);
   const exam = phone.recordExam();
   await phone.sync();
   await tablet.sync();

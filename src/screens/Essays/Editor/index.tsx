@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../../components/molecules/SegmentedControl
 import { EssayAssignment } from '../../../components/organisms/EssayAssignment';
 import { Screen, useContentStyle } from '../../../components/templates/Screen';
 import { UnavailableScreen } from '../../../components/templates/UnavailableScreen';
+import { MS_PER_MINUTE } from '../../../domain/dates';
 import { useToast } from '../../../hooks/useToast';
 import type { ScreenProps } from '../../../navigation/types';
 import { useColors } from '../../../theme';
@@ -34,7 +35,7 @@ export function EssayEditorScreen({ navigation, route }: ScreenProps<'EssayEdito
   const backgroundColor = useColors().background;
   const promptId = useDraftValue(draftId, (draft) => draft.promptId);
   const prompt = useOpenEssayPrompt(promptId);
-  const limitMs = prompt ? prompt.timeLimitMin * 60_000 : Infinity;
+  const limitMs = prompt ? prompt.timeLimitMin * MS_PER_MINUTE : Infinity;
   const isTimerOnly = useDraftValue(draftId, (draft) => draft.isTimerOnly);
   const hasText = useDraftValue(draftId, (draft) => draft.text !== '');
   const isTimeUp = useDraftValue(draftId, (draft) => draft.elapsedMs >= limitMs);
@@ -86,13 +87,15 @@ export function EssayEditorScreen({ navigation, route }: ScreenProps<'EssayEdito
     <Screen isScrollable={false} header={header}>
       {/* Both panes stay mounted, so that each keeps its scroll position. */}
       {prompt && (
-        <ScrollView aria-hidden={isWriting} contentContainerStyle={contentStyle}>
-          {isTimerOnly && <Notice icon={Timer} message={t('essays.editor.timerOnlyHint')} />}
-          <Text role="heading" variant="figure">
-            {prompt.title}
-          </Text>
-          <EssayAssignment prompt={prompt} />
-        </ScrollView>
+        <View aria-hidden={isWriting} style={styles.pane}>
+          <ScrollView contentContainerStyle={contentStyle}>
+            {isTimerOnly && <Notice icon={Timer} message={t('essays.editor.timerOnlyHint')} />}
+            <Text role="heading" variant="figure">
+              {prompt.title}
+            </Text>
+            <EssayAssignment prompt={prompt} />
+          </ScrollView>
+        </View>
       )}
       <View style={[StyleSheet.absoluteFill, { backgroundColor }, !isWriting && styles.hidden]}>
         <ResponseInput draftId={draftId} />
@@ -101,4 +104,4 @@ export function EssayEditorScreen({ navigation, route }: ScreenProps<'EssayEdito
   );
 }
 
-const styles = StyleSheet.create({ hidden: { display: 'none' } });
+const styles = StyleSheet.create({ pane: { flex: 1 }, hidden: { display: 'none' } });

@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet } from 'react-native';
 
+import { AnnouncedText } from '../../../components/atoms/AnnouncedText';
 import { Badge } from '../../../components/atoms/Badge';
 import { Button } from '../../../components/atoms/Button';
 import { ListCard } from '../../../components/atoms/Card';
@@ -82,9 +83,9 @@ export function RubricSteps({ prompt, responseText, onSave }: RubricStepsProps) 
     <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <Stack gap="xs">
         <Row isSpread isWrapping>
-          <Text role="heading" aria-live="polite" variant="figure">
+          <AnnouncedText role="heading" variant="figure">
             {t(`essays.criteria.${criterion}`)}
-          </Text>
+          </AnnouncedText>
           <Badge
             size="large"
             tone="accent"

@@ -13,10 +13,17 @@ import { useOpenEssayPrompt } from '../hooks/useEssayData';
 import { RubricSteps } from './RubricSteps';
 
 export function EssayScoringScreen({ route }: ScreenProps<'EssayScoring'>) {
-  const { promptId, text, elapsedSeconds, draftId } = route.params;
+  const { promptId, text, elapsedSeconds, draftId, exam } = route.params;
   const { recorder, essayDrafts } = useRuntime();
   const prompt = useOpenEssayPrompt(promptId);
   const [{ response }, store] = useLatestState<{ response?: EssayResponse }>(() => ({}));
+
+  /** After a sign-out, the essay on screen may still be the last account's. */
+  function getOwnerId(): string | null {
+    if (exam) return exam.ownerId;
+    const draft = draftId === undefined ? undefined : essayDrafts.findDraft(draftId);
+    return draft ? draft.ownerId : recorder.getCurrentOwnerId();
+  }
 
   /** The response replaces its draft in one transaction. */
   function saveResponse(scores: EssayScores): void {
@@ -24,12 +31,13 @@ export function EssayScoringScreen({ route }: ScreenProps<'EssayScoring'>) {
     const scored = {
       id: uuidv7(),
       promptId,
+      examSessionId: exam?.id,
       text,
       scores,
       elapsedSeconds: Math.round(elapsedSeconds),
       submittedAt: new Date().toISOString(),
     };
-    recorder.recordEssay(scored);
+    recorder.recordEssay(scored, getOwnerId());
     if (draftId !== undefined) essayDrafts.removeDraft(draftId);
     store.setState({ response: scored });
   }

@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -7,7 +5,7 @@ import { canOpen } from '../../../domain/access';
 import type { EssayDraft } from '../../../domain/essays/drafts';
 import type { EssayPrompt } from '../../../domain/types';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { useCatalog, useHasPremium } from '../../../hooks/useStores';
+import { useCatalog, useFocusedStore, useHasPremium } from '../../../hooks/useStores';
 
 function useEssayPrompt(promptId: string | undefined): EssayPrompt | undefined {
   return useCatalog().essayPrompts.find(({ id }) => id === promptId);
@@ -25,16 +23,9 @@ export function useEssayTitle(promptId: string): string {
   return useEssayPrompt(promptId)?.title ?? t('essays.removedTitle');
 }
 
-/** Changes only while the screen is focused, so that typing re-renders no screen behind the editor. */
 export function useVisibleDrafts(): EssayDraft[] {
   const { essayDrafts, session } = useRuntime();
   const visibleUserId = useStore(session, (state) => state.visibleUserId);
-  const [{ drafts }, setState] = useState(essayDrafts.getState);
-  useFocusEffect(
-    useCallback(() => {
-      setState(essayDrafts.getState());
-      return essayDrafts.subscribe(setState);
-    }, [essayDrafts]),
-  );
+  const { drafts } = useFocusedStore(essayDrafts);
   return drafts.filter(({ ownerId }) => ownerId === null || ownerId === visibleUserId);
 }

@@ -2,21 +2,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { IconButton } from '../../../components/atoms/IconButton';
+import { Input } from '../../../components/atoms/Input';
 import { Row, Stack } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
 import { FieldNote } from '../../../components/molecules/FieldNote';
 import { type IntegerRange, parseInRange } from '../../../domain/exams/customExam';
-import {
-  createStylesHook,
-  MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  typography,
-} from '../../../theme';
+import { createStylesHook, radii, sizes, spacing, typography } from '../../../theme';
 
 interface StepperRowProps {
   label: string;
@@ -59,13 +53,12 @@ export function StepperRow({ label, hint, text, range, onChangeText, children }:
             isDisabled={value <= range.min}
             onPress={() => setValue((Math.ceil(value / STEP) - 1) * STEP)}
           />
-          <TextInput
+          <Input
             aria-label={label}
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
             maxLength={String(range.max).length}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
             value={text}
             onChangeText={onChangeText}
             style={[

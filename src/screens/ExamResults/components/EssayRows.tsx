@@ -5,22 +5,29 @@ import { ListCard } from '../../../components/atoms/Card';
 import { ListRow } from '../../../components/molecules/ListRow';
 import type { ExamSession } from '../../../domain/types';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useRuntime } from '../../../hooks/useRuntime';
 import { useSummary } from '../../../hooks/useStores';
 
 interface EssayRowProps {
+  examId: string;
   promptId: string;
   text: string;
   elapsedSeconds: number;
 }
 
-function EssayRow(essay: EssayRowProps) {
+function EssayRow({ examId, ...essay }: EssayRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  // A response has no exam id. Its prompt and its time to the second identify it.
+  const { recorder } = useRuntime();
   const response = useSummary().essays.find(
-    ({ promptId, elapsedSeconds }) =>
-      promptId === essay.promptId && elapsedSeconds === essay.elapsedSeconds,
+    ({ examSessionId, promptId }) => examSessionId === examId && promptId === essay.promptId,
   );
+
+  async function openScoring(): Promise<void> {
+    const ownerId = await recorder.findExamOwnerId(examId);
+    navigation.navigate('EssayScoring', { ...essay, exam: { id: examId, ownerId } });
+  }
+
   return (
     <ListCard>
       <ListRow
@@ -31,7 +38,7 @@ function EssayRow(essay: EssayRowProps) {
         onPress={() =>
           response
             ? navigation.navigate('EssayResult', { responseId: response.id })
-            : navigation.navigate('EssayScoring', essay)
+            : void openScoring()
         }
       />
     </ListCard>
@@ -39,11 +46,12 @@ function EssayRow(essay: EssayRowProps) {
 }
 
 /** Offers self-scoring for each essay of the exam. A blank one may have been written on paper. */
-export function EssayRows({ session: { sections = [] } }: { session: ExamSession }) {
+export function EssayRows({ session: { id, sections = [] } }: { session: ExamSession }) {
   return sections.map(({ essayPromptId, essayText = '', elapsedSeconds }, index) =>
     essayPromptId ? (
       <EssayRow
         key={index}
+        examId={id}
         promptId={essayPromptId}
         text={essayText}
         elapsedSeconds={elapsedSeconds}

@@ -8,7 +8,7 @@ import { FigureRow } from '../../../components/molecules/FigureRow';
 import { HeroCard } from '../../../components/molecules/HeroCard';
 import { Notice } from '../../../components/molecules/Notice';
 import {
-  getElapsedSeconds,
+  getExamDurationSeconds,
   getScoreChange,
   PRACTICE_TARGET_PCT,
   tallyQuestions,
@@ -67,7 +67,7 @@ export function ScoreCard({ session }: { session: ExamSession }) {
         <FigureRow
           figures={[
             ...(questions.length > 0 ? countFigures : []),
-            { label: t('exams.results.time'), value: formatClock(getElapsedSeconds(session)) },
+            { label: t('exams.results.time'), value: formatClock(getExamDurationSeconds(session)) },
           ]}
         />
       </HeroCard>

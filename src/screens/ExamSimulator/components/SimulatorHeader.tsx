@@ -3,12 +3,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
+import { AnnouncedText } from '../../../components/atoms/AnnouncedText';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row, Stack } from '../../../components/atoms/Layout';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
 import { Text } from '../../../components/atoms/Text';
-import { ExamTimer, useCountdown } from '../../../components/organisms/ExamTimer';
+import { ExamTimer } from '../../../components/organisms/ExamTimer';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useSectionCountdown } from '../../../hooks/useSectionCountdown';
 import { spacing } from '../../../theme';
 
 const BAR_COLORS = { normal: 'progressFill', low: 'warning', critical: 'error' } as const;
@@ -16,7 +18,7 @@ const BAR_COLORS = { normal: 'progressFill', low: 'warning', critical: 'error' }
 /** Also announces the time left to screen readers whenever its colour changes. */
 function CountdownBar() {
   const { t } = useTranslation();
-  const countdown = useCountdown();
+  const countdown = useSectionCountdown();
   const urgency = countdown?.urgency ?? 'normal';
   const announceTime = useEffectEvent(() =>
     AccessibilityInfo.announceForAccessibility(
@@ -42,9 +44,9 @@ export function SimulatorHeader({ title, subtitle }: { title: string; subtitle?:
           onPress={() => navigation.goBack()}
         />
         <Stack gap="none" isFlexible>
-          <Text role="heading" aria-live="polite" variant="heading">
+          <AnnouncedText role="heading" variant="heading">
             {title}
-          </Text>
+          </AnnouncedText>
           {subtitle !== undefined && (
             <Text variant="caption" color="textMuted" numberOfLines={1}>
               {subtitle}

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { getElapsedSeconds, PRACTICE_TARGET_PCT } from '../../../domain/exams/results';
+import { getExamDurationSeconds, PRACTICE_TARGET_PCT } from '../../../domain/exams/results';
 import type { ExamSummary } from '../../../domain/progressRecords';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDurationText, useExamTitle } from '../../../hooks/useExams';
@@ -38,7 +38,7 @@ export function PastExamRow({ exam }: { exam: ExamSummary }) {
     formatShortDate(exam.endedAt),
     t('common.questions', { count: exam.questionCount }),
     // The time between a mock exam's start and end can include breaks.
-    !exam.formatId && getDurationText(Math.max(Math.round(getElapsedSeconds(exam) / 60), 1)),
+    !exam.formatId && getDurationText(Math.max(Math.round(getExamDurationSeconds(exam) / 60), 1)),
   );
   return (
     <Touchable

@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/atoms/Icon';
 import { Row, Stack } from '../../../components/atoms/Layout';
@@ -50,7 +50,6 @@ function Front({ item }: { item: Item }) {
       <Text testID="card-front" variant="question">
         {item.prompt}
       </Text>
-      {item.exhibit && <ExhibitImage exhibit={item.exhibit} />}
       {/* Sorted, so that the authored order does not give the answer away. */}
       {[...item.options].sort().map((option) => (
         <Text key={option} color="textMuted">{`•  ${option}`}</Text>
@@ -86,6 +85,12 @@ export function CardFace({ item, side, onFlip }: CardFaceProps) {
   const { t } = useTranslation();
   return (
     <ScrollView contentContainerStyle={styles.scroll}>
+      {/* Outside the flip button, where a screen reader could not reach the exhibit's own. */}
+      {side === 'front' && item.exhibit && (
+        <View style={styles.exhibit}>
+          <ExhibitImage exhibit={item.exhibit} />
+        </View>
+      )}
       <Pressable role="button" onPress={onFlip} style={styles.face}>
         <Stack style={styles.content}>
           {side === 'front' ? <Front item={item} /> : <Back item={item} />}
@@ -103,6 +108,7 @@ export function CardFace({ item, side, onFlip }: CardFaceProps) {
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 1 },
+  exhibit: { padding: spacing.lg, paddingBottom: 0 },
   face: { flexGrow: 1, gap: spacing.lg, padding: spacing.xl },
   content: { flexGrow: 1, justifyContent: 'center' },
   hintText: { flexShrink: 1 },

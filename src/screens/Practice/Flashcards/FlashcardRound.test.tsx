@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -72,4 +73,18 @@ test('the summary counts the cards that needed a repeat', async () => {
   await startFlashcards(2);
   for (const label of ['Again', 'Know', 'Know']) await pressButton(label);
   expect(screen.getByLabelText('Needed a repeat: 1')).toBeOnTheScreen();
+});
+
+test('a double tap on Know grades one card', async () => {
+  const { log } = await startFlashcards(3);
+  fireEvent.press(screen.getByRole('button', { name: 'Know' }));
+  await advanceTime(100);
+  await pressButton('Know');
+  expect(await listRecordedAttempts(log)).toHaveLength(1);
+});
+
+test('a flip announces the definition', async () => {
+  await startFlashcards(1);
+  await pressButton('Tap to flip');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('fees definition 1');
 });

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { Badge } from '../../../components/atoms/Badge';
 import { Button } from '../../../components/atoms/Button';
 import { Row } from '../../../components/atoms/Layout';
+import { TapGuard } from '../../../components/atoms/TapGuard';
 import { Screen } from '../../../components/templates/Screen';
 import { answerCard, createDeck, type FlashcardDeck } from '../../../domain/flashcards';
 import type { Item } from '../../../domain/types';
@@ -73,21 +74,23 @@ export function FlashcardRound({ items, onFinish }: RoundProps) {
     </>
   );
   const footer = (
-    <Row gap="md">
-      <Button
-        variant="secondary"
-        icon={RotateCcw}
-        label={t('practice.flashcards.again')}
-        onPress={() => answerShownCard(card, false)}
-        style={styles.button}
-      />
-      <Button
-        icon={Check}
-        label={t('practice.flashcards.know')}
-        onPress={() => answerShownCard(card, true)}
-        style={styles.button}
-      />
-    </Row>
+    <TapGuard contentKey={card.key}>
+      <Row gap="md">
+        <Button
+          variant="secondary"
+          icon={RotateCcw}
+          label={t('practice.flashcards.again')}
+          onPress={() => answerShownCard(card, false)}
+          style={styles.button}
+        />
+        <Button
+          icon={Check}
+          label={t('practice.flashcards.know')}
+          onPress={() => answerShownCard(card, true)}
+          style={styles.button}
+        />
+      </Row>
+    </TapGuard>
   );
 
   return (

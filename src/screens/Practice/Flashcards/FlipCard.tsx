@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { Item } from '../../../domain/types';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { createStylesHook, radii } from '../../../theme';
 import { CardFace } from './CardFace';
 
@@ -29,11 +30,11 @@ function Side({ item, side, isShown, flipProgress, onFlip }: SideProps) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const flipStyle = useAnimatedStyle(() => {
-    const turn = side === 'front' ? flipProgress.get() : flipProgress.get() - 1;
-    if (isMotionReduced) return { opacity: 1 - Math.abs(turn) };
+    const rotationFraction = side === 'front' ? flipProgress.get() : flipProgress.get() - 1;
+    if (isMotionReduced) return { opacity: 1 - Math.abs(rotationFraction) };
     return {
-      opacity: Math.abs(turn) < 0.5 ? 1 : 0,
-      transform: [{ perspective: 1200 }, { rotateY: `${turn * 180}deg` }],
+      opacity: Math.abs(rotationFraction) < 0.5 ? 1 : 0,
+      transform: [{ perspective: 1200 }, { rotateY: `${rotationFraction * 180}deg` }],
     };
   });
   return (
@@ -50,6 +51,7 @@ export function FlipCard({ item }: { item: Item }) {
   // The back is mounted by the first flip, so it can never show for a frame on a new card.
   const [flipCount, setFlipCount] = useState(0);
   const flipProgress = useSharedValue(0);
+  useAnnouncement(flipCount % 2 === 0 ? item.prompt : item.answer);
 
   function flipCard() {
     setFlipCount(flipCount + 1);

@@ -15,7 +15,7 @@ import { formatClock } from '../../../i18n/format';
 import { spacing } from '../../../theme';
 import type { RoundProps } from '../types';
 import { type Column, MatchTile } from './MatchTile';
-import { getElapsedSeconds, Stopwatch } from './Stopwatch';
+import { getSecondsSince, Stopwatch } from './Stopwatch';
 import { useMatchingGame } from './useMatchingGame';
 
 export function MatchingRound({ items, onFinish }: RoundProps) {
@@ -28,7 +28,7 @@ export function MatchingRound({ items, onFinish }: RoundProps) {
     onFinish({
       missedItems: finalBoard.missedTerms,
       figures: [
-        { label: t('practice.summary.time'), value: formatClock(getElapsedSeconds(startedAt)) },
+        { label: t('practice.summary.time'), value: formatClock(getSecondsSince(startedAt)) },
         { label: t('practice.summary.errors'), value: finalBoard.errorCount },
         { label: t('practice.summary.pairs'), value: items.length },
       ],

@@ -6,7 +6,7 @@ import { Badge } from '../../../components/atoms/Badge';
 import { formatClock } from '../../../i18n/format';
 
 /** `startedAt` is a `performance.now()` reading, which a change of the clock does not affect. */
-export function getElapsedSeconds(startedAt: number): number {
+export function getSecondsSince(startedAt: number): number {
   return Math.floor((performance.now() - startedAt) / 1000);
 }
 
@@ -14,7 +14,7 @@ export function Stopwatch({ startedAt }: { startedAt: number }) {
   const { t } = useTranslation();
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   useEffect(() => {
-    const timer = setInterval(() => setElapsedSeconds(getElapsedSeconds(startedAt)), 250);
+    const timer = setInterval(() => setElapsedSeconds(getSecondsSince(startedAt)), 250);
     return () => clearInterval(timer);
   }, [startedAt]);
   const time = formatClock(elapsedSeconds);

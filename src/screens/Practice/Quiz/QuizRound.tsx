@@ -10,6 +10,7 @@ import {
   buildTrueFalseQuestion,
   type Question,
 } from '../../../domain/questions';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLatestState } from '../../../hooks/useLatestState';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useCatalog } from '../../../hooks/useStores';
@@ -30,6 +31,7 @@ export function QuizRound({ mode, items, onFinish }: RoundProps & { mode: 'mcq' 
   const [{ choices }, choiceStore] = useLatestState(() => ({ choices: [] as string[] }));
   const question = questions[index] as Question;
   const isLast = index === questions.length - 1;
+  useAnnouncement(question.item.prompt);
 
   function chooseOption(option: string) {
     if (choiceStore.getState().choices.length > index) return;

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { Text } from '../../../components/atoms/Text';
+import { AnnouncedText } from '../../../components/atoms/AnnouncedText';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { useContentStyle } from '../../../components/templates/Screen';
 import { findItemIds, type SearchIndex } from '../../../domain/insights/search';
@@ -40,11 +40,11 @@ export const ResultList = memo(function ResultList({ index, query }: ResultListP
       contentContainerStyle={contentStyle}
       ListHeaderComponent={
         count > 0 ? (
-          <Text aria-live="polite" variant="caption" color="textMuted">
+          <AnnouncedText variant="caption" color="textMuted">
             {count > items.length
               ? t('search.limitedCount', { shownCount: items.length, count })
               : t('search.resultCount', { count })}
-          </Text>
+          </AnnouncedText>
         ) : null
       }
       ListEmptyComponent={

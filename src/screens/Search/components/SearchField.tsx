@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { Input } from '../../../components/atoms/Input';
 import { Icon } from '../../../components/atoms/Icon';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { MAX_QUERY_LENGTH } from '../../../domain/insights/search';
@@ -14,8 +15,6 @@ import {
   sizes,
   spacing,
   typography,
-  useColors,
-  usePaletteName,
 } from '../../../theme';
 
 interface SearchFieldProps {
@@ -26,8 +25,6 @@ interface SearchFieldProps {
 export function SearchField({ query, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
-  const paletteName = usePaletteName();
   const inputRef = useRef<TextInput>(null);
 
   function clearQuery() {
@@ -38,13 +35,11 @@ export function SearchField({ query, onChange }: SearchFieldProps) {
   return (
     <View style={styles.field}>
       <Icon icon={Search} color="textMuted" size={18} />
-      <TextInput
+      <Input
         ref={inputRef}
         role="searchbox"
         aria-label={t('search.field')}
         placeholder={t('search.placeholder')}
-        placeholderTextColor={colors.textMuted}
-        keyboardAppearance={paletteName === 'light' ? 'light' : 'dark'}
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Input } from '../../../components/atoms/Input';
 import { Row } from '../../../components/atoms/Layout';
 import { Text } from '../../../components/atoms/Text';
 import { CODE_LENGTH, extractCode } from '../../../domain/signIn';
-import { createStylesHook, radii, usePaletteName } from '../../../theme';
+import { createStylesHook, radii } from '../../../theme';
 
 interface CodeInputProps {
   code: string;
@@ -17,7 +18,6 @@ interface CodeInputProps {
 export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const paletteName = usePaletteName();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
@@ -36,7 +36,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
         ))}
       </Row>
       {/* No `maxLength`: it would cut a pasted "123 456" before the space is removed. */}
-      <TextInput
+      <Input
         aria-label={t('signIn.code')}
         value={code}
         onChangeText={(text) => onChange(extractCode(text))}
@@ -46,7 +46,6 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps) {
         caretHidden
         autoComplete="one-time-code"
         inputMode="numeric"
-        keyboardAppearance={paletteName === 'light' ? 'light' : 'dark'}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

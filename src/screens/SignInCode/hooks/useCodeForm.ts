@@ -8,7 +8,7 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { useToast } from '../../../hooks/useToast';
 import { getApiFailure } from '../../../services/api/apiError';
 import { requestCode } from '../../../services/api/authApi';
-import { useCountdown } from './useCountdown';
+import { useResendCountdown } from './useResendCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
 const SIGN_IN_SCREEN_COUNT = 2;
@@ -23,7 +23,7 @@ export function useCodeForm(email: string) {
   const { accounts, http } = useRuntime();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const countdown = useCountdown(RESEND_DELAY_SECONDS);
+  const countdown = useResendCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState('');
   const [error, setError] = useState<Error>();
 

@@ -25,6 +25,7 @@ function renderRow({ item: row }: { item: StudyRow }) {
     <SetRow
       set={row.set}
       itemCount={row.itemCount}
+      seenCount={row.seenCount}
       masteryPct={row.masteryPct}
       isLast={row.isLast}
     />

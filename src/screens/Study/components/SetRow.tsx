@@ -19,11 +19,18 @@ import { spacing } from '../../../theme';
 interface SetRowProps {
   set: StudySet;
   itemCount: number;
+  seenCount: number;
   masteryPct: number;
   isLast: boolean;
 }
 
-export const SetRow = memo(function SetRow({ set, itemCount, masteryPct, isLast }: SetRowProps) {
+export const SetRow = memo(function SetRow({
+  set,
+  itemCount,
+  seenCount,
+  masteryPct,
+  isLast,
+}: SetRowProps) {
   const { t } = useTranslation();
   const openGated = useGatedNavigation();
   const isOpen = canOpen(set, useHasPremium());
@@ -42,10 +49,10 @@ export const SetRow = memo(function SetRow({ set, itemCount, masteryPct, isLast 
         <Stack gap="xs" isFlexible>
           <Text variant="label">{set.title}</Text>
           <Row isWrapping>
-            <Text variant="caption" color="textMuted" isTabular>
-              {items}
+            <Text variant="caption" color="textMuted" style={styles.count}>
+              {seenCount > 0 ? t('setDetail.seen', { seenCount, itemCount }) : items}
             </Text>
-            <ProgressBar progress={masteryPct / 100} width={108} />
+            <ProgressBar progress={masteryPct / 100} width={96} />
             <Text variant="caption" color="textMuted">
               {t('common.percent', { value: masteryPct })}
             </Text>
@@ -58,5 +65,6 @@ export const SetRow = memo(function SetRow({ set, itemCount, masteryPct, isLast 
 });
 
 const styles = StyleSheet.create({
+  count: { minWidth: 84 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
 });

@@ -3,11 +3,12 @@ import { daysInWeek } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
+import { Calendar, type DateData } from 'react-native-calendars';
 
+import { AnnouncedText } from '../../../components/atoms/AnnouncedText';
 import { Card } from '../../../components/atoms/Card';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Row } from '../../../components/atoms/Layout';
@@ -26,8 +27,15 @@ interface ExamCalendarProps {
 /** The month controls above replace the library's, whose arrows are under 44 points. */
 const NoHeader = () => null;
 
-function Day({ date, today, selectedDate, onSelect }: ExamCalendarProps & { date: string }) {
+/** The library passes a day no custom props, and a new `dayComponent` would remount every day. */
+const SelectionContext = createContext<ExamCalendarProps | null>(null);
+
+function Day(props: { date?: DateData }) {
   const colors = useColors();
+  const selection = useContext(SelectionContext);
+  if (!selection || !props.date) return null;
+  const { today, selectedDate, onSelect } = selection;
+  const date = props.date.dateString;
   const isSelected = date === selectedDate;
   const isPast = date < today;
   const unselectedColor = date === today ? 'accentText' : 'text';
@@ -74,9 +82,9 @@ export function ExamCalendar(props: ExamCalendarProps) {
           isDisabled={formatMonth(month) === formatMonth(today)}
           onPress={() => moveMonth(-1)}
         />
-        <Text aria-live="polite" variant="heading" maxFontSizeMultiplier={1.4}>
+        <AnnouncedText variant="heading" maxFontSizeMultiplier={1.4}>
           {formatMonth(month)}
-        </Text>
+        </AnnouncedText>
         <IconButton
           isPlain
           icon={ChevronRight}
@@ -98,16 +106,18 @@ export function ExamCalendar(props: ExamCalendarProps) {
           </Text>
         ))}
       </Row>
-      {/* The calendar reads its theme only when it mounts. */}
-      <Calendar
-        key={paletteName}
-        initialDate={month}
-        hideExtraDays
-        customHeader={NoHeader}
-        dayComponent={({ date }) => (date ? <Day {...props} date={date.dateString} /> : null)}
-        theme={{ calendarBackground: colors.surface, weekVerticalMargin: 0 }}
-        style={styles.calendar}
-      />
+      <SelectionContext value={props}>
+        {/* The calendar reads its theme only when it mounts. */}
+        <Calendar
+          key={paletteName}
+          initialDate={month}
+          hideExtraDays
+          customHeader={NoHeader}
+          dayComponent={Day}
+          theme={{ calendarBackground: colors.surface, weekVerticalMargin: 0 }}
+          style={styles.calendar}
+        />
+      </SelectionContext>
     </Card>
   );
 }

@@ -12,7 +12,7 @@ import { spacing } from '../../theme';
 
 const COUNT_NAMES = ['tfCount', 'mcqCount', 'matchingCount'] as const;
 
-export function SectionList({ sections }: { sections: FormatSection[] }) {
+export function FormatSectionList({ sections }: { sections: FormatSection[] }) {
   const { t } = useTranslation();
   const getDurationText = useDurationText();
   return (

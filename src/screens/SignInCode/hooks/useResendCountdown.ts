@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /** Counts down by the wall clock, so it goes on while the learner is in a mail app. */
-export function useCountdown(durationSeconds: number) {
+export function useResendCountdown(durationSeconds: number) {
   const [now, setNow] = useState(Date.now);
   const [startedAt, setStartedAt] = useState(now);
   const elapsedSeconds = Math.floor(Math.abs(now - startedAt) / 1000);
