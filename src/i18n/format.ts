@@ -4,6 +4,11 @@ const LOCALE = 'en-US';
 
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
+/** 3110 → "3,110". Smaller counts skip `Intl`, whose first use takes tens of milliseconds. */
+export function formatCount(count: number): string {
+  return count < 1000 ? String(count) : count.toLocaleString(LOCALE);
+}
+
 /** 75 → "1:15"; 3675 → "1:01:15". */
 export function formatClock(totalSeconds: number): string {
   const hours = Math.floor(totalSeconds / 3600);

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 
 import { en } from './en';
+import { formatCount } from './format';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -17,3 +18,5 @@ void i18n.init({
   // React Native renders strings as text, so there is no markup to escape.
   interpolation: { escapeValue: false },
 });
+
+i18n.services.formatter?.add('number', formatCount);
