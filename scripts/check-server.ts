@@ -21,5 +21,7 @@ runScript(async () => {
   if (readGeneratedCode() !== previousCode) {
     throw new Error('The generated Go code was out of date. It is now regenerated: commit it.');
   }
-  await runCommand(findProgram('golangci-lint'), ['run'], { cwd: SERVER_DIRECTORY });
+  // A shared cache returns another checkout's file paths, which the path exclusions do not match.
+  const env = { GOLANGCI_LINT_CACHE: path.join(PROJECT_ROOT, 'build/golangci-lint') };
+  await runCommand(findProgram('golangci-lint'), ['run'], { cwd: SERVER_DIRECTORY, env });
 });

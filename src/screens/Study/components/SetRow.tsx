@@ -52,7 +52,7 @@ export const SetRow = memo(function SetRow({
             <Text variant="caption" color="textMuted" style={styles.count}>
               {seenCount > 0 ? t('setDetail.seen', { seenCount, itemCount }) : items}
             </Text>
-            <ProgressBar progress={masteryPct / 100} width={96} />
+            <ProgressBar progress={masteryPct / 100} width={84} />
             <Text variant="caption" color="textMuted">
               {t('common.percent', { value: masteryPct })}
             </Text>
