@@ -96,7 +96,9 @@ test('acceptance 11: a finished matching game shows time and errors, and records
 
   await page.reload();
   await openSet(page);
-  await expect(page.getByText(`${terms.length} of ${items.length} seen`)).toBeVisible();
+  await expect(
+    page.getByText(`${terms.length} of ${items.length} seen · 80% correct`),
+  ).toBeVisible();
 });
 
 test('all four modes work offline, and their progress is there after a reload', async ({
