@@ -56,7 +56,11 @@ export async function startMode(page: Page, modeTitle: string): Promise<void> {
 /** The item whose prompt a quiz or an exam is showing. */
 export async function getShownItem(page: Page, items: Item[]): Promise<Item> {
   const prompt = await page.getByTestId('question-prompt').filter({ visible: true }).textContent();
-  const item = items.find((candidate) => candidate.prompt === prompt);
+  // A few questions share a prompt and differ only in their options.
+  const optionTexts = await page.getByTestId('option').filter({ visible: true }).allTextContents();
+  const hasShownOptions = ({ options }: Item) =>
+    options.every((option) => optionTexts.some((text) => text.endsWith(option)));
+  const item = items.find((candidate) => candidate.prompt === prompt && hasShownOptions(candidate));
   if (!item) throw new Error(`No item has the prompt "${prompt}"`);
   return item;
 }
