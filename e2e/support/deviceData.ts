@@ -5,9 +5,8 @@ import { splitIntoBatches } from '../../src/domain/collections';
 import { MS_PER_DAY, toLocalDate } from '../../src/domain/dates';
 import type { ProgressRecord } from '../../src/domain/progressRecords';
 import type { Item } from '../../src/domain/types';
+import { CHUNK_SIZE } from '../../src/services/storage/progressLog';
 import { encodeValue } from '../../src/services/storage/storedValue';
-
-const CHUNK_SIZE = 50;
 
 /** Writes stored values into the preview's storage. The app reads them at its next `page.goto`. */
 export async function writeDeviceData(page: Page, values: Record<string, unknown>): Promise<void> {

@@ -8,6 +8,7 @@ import type { Database } from '../services/storage/database';
 import { writeEssayDocument, writeExamDocument } from '../services/storage/documentStorage';
 import type { ProgressLog } from '../services/storage/progressLog';
 import type { Partition } from '../services/storage/progressSchemas';
+import { listOwnedPartitions } from '../services/sync/partitions';
 import type { SessionStore } from './sessionStore';
 import type { SummaryStore } from './summaryStore';
 
@@ -58,7 +59,7 @@ export class ProgressRecorder {
   /** The owner of a visible exam. A guest also sees the last account's exams. */
   async findExamOwnerId(examId: string): Promise<string | null> {
     const { visibleUserId } = this.session.getState();
-    const guestPartition = this.log.listPartitions().find(({ ownerId }) => ownerId === null);
+    const [guestPartition] = listOwnedPartitions(this.log, null);
     if (visibleUserId === null || !guestPartition) return visibleUserId;
     const { records } = await this.log.readRange(guestPartition.id, 0, guestPartition.length);
     return records.some(({ data }) => data.id === examId) ? null : visibleUserId;

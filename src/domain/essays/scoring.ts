@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { EssayPrompt, EssayResponse } from '../types';
 
 export const CRITERIA = ['analysis', 'organization', 'grammar', 'concision'] as const;
@@ -30,7 +31,7 @@ export function computeScores(
 }
 
 export function sumScores(scores: EssayScores): number {
-  return CRITERIA.reduce((total, criterion) => total + scores[criterion], 0);
+  return sumBy(CRITERIA, (criterion) => scores[criterion]);
 }
 
 export function toggleStatement(

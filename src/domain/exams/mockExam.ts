@@ -1,6 +1,6 @@
 import { canOpen, listOpenItems } from '../access';
 import type { Catalog } from '../catalog';
-import { splitEvenly } from '../collections';
+import { splitEvenly, sumBy } from '../collections';
 import type { EssaySummary } from '../progressRecords';
 import { listDistractors } from '../questions';
 import { shuffle } from '../random';
@@ -30,12 +30,10 @@ export function countSectionQuestions(section: FormatSection): number {
 }
 
 export function measureFormat({ sections }: ExamFormat) {
-  const sumSections = (getValue: (section: FormatSection) => number) =>
-    sections.reduce((total, section) => total + getValue(section), 0);
   return {
-    questionCount: sumSections(countSectionQuestions),
-    essayCount: sumSections((section) => section.essayCount),
-    timeLimitMin: sumSections((section) => section.timeLimitMin),
+    questionCount: sumBy(sections, countSectionQuestions),
+    essayCount: sumBy(sections, (section) => section.essayCount),
+    timeLimitMin: sumBy(sections, (section) => section.timeLimitMin),
   };
 }
 

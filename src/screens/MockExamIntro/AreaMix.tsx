@@ -4,6 +4,7 @@ import { Card } from '../../components/atoms/Card';
 import { Row } from '../../components/atoms/Layout';
 import { Text } from '../../components/atoms/Text';
 import { SectionHeading } from '../../components/molecules/SectionHeading';
+import { sumBy } from '../../domain/collections';
 import type { FormatSection } from '../../domain/exams/mockExam';
 import { toPercent } from '../../domain/mastery';
 import { useCatalog } from '../../hooks/useStores';
@@ -12,7 +13,7 @@ import { useCatalog } from '../../hooks/useStores';
 export function AreaMix({ section: { areaWeights } }: { section: FormatSection }) {
   const { t } = useTranslation();
   const { areasById } = useCatalog();
-  const totalWeight = areaWeights.reduce((total, { weight }) => total + weight, 0);
+  const totalWeight = sumBy(areaWeights, ({ weight }) => weight);
   const sortedWeights = [...areaWeights].sort((left, right) => right.weight - left.weight);
   return (
     <>

@@ -1,3 +1,4 @@
+import { sumBy } from '../../domain/collections';
 import { sortRecords } from '../../domain/progressRecords';
 import {
   addRecord,
@@ -27,7 +28,7 @@ export function getCoveredOffset(cache: SummaryCache, partitionId: string): numb
 }
 
 export function countCoveredRecords(cache: SummaryCache): number {
-  return Object.values(cache.offsetsByPartitionId).reduce((total, offset) => total + offset, 0);
+  return sumBy(Object.values(cache.offsetsByPartitionId), (offset) => offset);
 }
 
 /** True if `cache` holds no record from outside `partitions`. */

@@ -1,3 +1,4 @@
+import { sumBy } from '../../domain/collections';
 import type { ProgressRecord } from '../../domain/progressRecords';
 import type { ProgressLog } from '../storage/progressLog';
 import type { Partition } from '../storage/progressSchemas';
@@ -40,9 +41,9 @@ export async function readLocalRecords(
 }
 
 export function countPendingRecords(log: ProgressLog, userId: string): number {
-  return listLocalPartitions(log, userId).reduce(
-    (total, { length, uploadedOffset }) => total + length - uploadedOffset,
-    0,
+  return sumBy(
+    listLocalPartitions(log, userId),
+    ({ length, uploadedOffset }) => length - uploadedOffset,
   );
 }
 
